@@ -1,0 +1,30 @@
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+
+// Packages that ship ES modules only, which jest 29 cannot load untransformed.
+const moduleOnlyPackages = [
+  "@exodus/bytes",
+  "@reduxjs",
+  "content-disposition",
+  "cookie",
+  "immer",
+  "jose",
+  "oauth4webapi",
+  "openid-client",
+  "react-redux",
+];
+
+/** @type {import("jest").Config} */
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "core",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/**/__tests__/**/*.test.ts"],
+      modulePathIgnorePatterns: ["<rootDir>/.cache", "<rootDir>/dist"],
+      moduleNameMapper,
+      transform: { "\\.m?[jt]sx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+      transformIgnorePatterns: [`/node_modules/(?!(${moduleOnlyPackages.join("|")})/)`],
+    },
+  ],
+};
