@@ -1,0 +1,16 @@
+import { Migrator, type Migration } from "kysely";
+import type { Database } from "./database";
+import * as accounts from "./migrations/001-accounts";
+
+const MIGRATIONS: Record<string, Migration> = {
+  "001-accounts": accounts,
+};
+
+/** Brings the schema up to date. A lock in PostgreSQL makes servers that start together take turns. */
+export async function migrate(database: Database): Promise<void> {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}
