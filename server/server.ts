@@ -1,6 +1,7 @@
 import fastify, { type FastifyInstance } from "fastify";
 import { requireSignIn } from "./accounts/authentication";
 import { accountRoutes } from "./accounts/routes";
+import { enrichRoutes } from "./enrich/routes";
 import { ApiError } from "./http/api-error";
 import { sendError } from "./http/errors";
 import { healthRoutes } from "./http/health";
@@ -11,6 +12,7 @@ import type { ServerParts } from "./parts";
 async function signedInRoutes(server: FastifyInstance, parts: ServerParts) {
   requireSignIn(server, parts);
   await server.register(accountRoutes, parts);
+  await server.register(enrichRoutes, parts);
 }
 
 /** The whole server, ready to listen. Closing it leaves its parts open. */

@@ -15,4 +15,8 @@ export interface AiModel {
 }
 
 /** Why a model gave no answer. It holds codes only, as a provider's own message may quote a word. */
-export class AiFailure extends Error {}
+export class AiFailure extends Error {
+  constructor(...codes: (string | number | null | undefined)[]) {
+    super(codes.filter(Boolean).join(", "));
+  }
+}

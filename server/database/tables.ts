@@ -1,5 +1,6 @@
 import type { AccountTables } from "@/server/accounts/tables";
+import type { QuotaTables } from "@/server/quota/tables";
 import type { SignInTables } from "@/server/sign-in/tables";
 
 /** Every table. Each feature declares its own. */
-export type Tables = AccountTables & SignInTables;
+export type Tables = AccountTables & QuotaTables & SignInTables;
