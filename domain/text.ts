@@ -1,4 +1,5 @@
 import { TEXT_LIMITS, type TextField } from "./limits";
+import { NotebookError } from "./notebook-error";
 
 const OTHER_LINE_BREAKS = /\r\n?|[\u0085\u2028\u2029]/g;
 // With the u flag, a surrogate range matches lone surrogates only.
@@ -47,4 +48,12 @@ export function textProblem(field: TextField, text: string): TextProblem | null 
     return { code: "tooLong", limit, length };
   }
   return length === 0 && REQUIRED_FIELDS.includes(field) ? { code: "empty" } : null;
+}
+
+/** The learner's text as it is stored. Text with a problem is refused, never cut. */
+export function acceptText(field: TextField, text: string): string {
+  if (textProblem(field, text)) {
+    throw new NotebookError("invalidText");
+  }
+  return cleanField(field, text);
 }

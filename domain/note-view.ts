@@ -1,0 +1,54 @@
+import { usesLatinScript, type StudyLanguage } from "./languages";
+import type { Word } from "./records";
+import { searchWords, toHiragana } from "./search";
+
+export const HIDE_MODES = ["off", "meanings", "terms"] as const;
+export type HideMode = (typeof HIDE_MODES)[number];
+
+export const WORD_FILTERS = ["all", "highlighted", "mistakes", "unenriched"] as const;
+export type WordFilter = (typeof WORD_FILTERS)[number];
+
+export const WORD_SORTS = ["added", "alphabetical"] as const;
+export type WordSort = (typeof WORD_SORTS)[number];
+
+export interface NoteView {
+  filter: WordFilter;
+  sort: WordSort;
+  query: string;
+}
+
+export const WHOLE_NOTE: NoteView = { filter: "all", sort: "added", query: "" };
+
+const FILTER_RULES: Record<WordFilter, (word: Word) => boolean> = {
+  all: () => true,
+  highlighted: (word) => word.highlighted,
+  mistakes: (word) => word.mistakeCount > 0,
+  unenriched: (word) => word.enrichState !== "done",
+};
+
+export function filterWords<Item extends Word>(words: Item[], filter: WordFilter): Item[] {
+  return words.filter(FILTER_RULES[filter]);
+}
+
+/** Japanese is ordered by its kana and Chinese by its pinyin, as their dictionaries are. */
+function sortText({ term, reading, lang }: Word): string {
+  return usesLatinScript(lang) ? term : toHiragana(reading ?? term);
+}
+
+function sortAlphabetically<Item extends Word>(words: Item[], language: StudyLanguage): Item[] {
+  const collator = new Intl.Collator(language, { ignorePunctuation: true });
+  return words
+    .map((word) => ({ word, text: sortText(word) }))
+    .sort((first, second) => collator.compare(first.text, second.text))
+    .map(({ word }) => word);
+}
+
+/** The rows of a note as the learner sees them. `words` come in the order they were added. */
+export function arrangeWords<Item extends Word>(
+  words: Item[],
+  language: StudyLanguage,
+  { filter, sort, query }: NoteView
+): Item[] {
+  const shown = searchWords(filterWords(words, filter), query);
+  return sort === "alphabetical" ? sortAlphabetically(shown, language) : shown;
+}
