@@ -7,7 +7,7 @@ import type { ServerParts } from "@/server/parts";
 import { withTermQuota } from "@/server/quota/terms";
 import { enrichRule } from "./request";
 
-export const ENRICH_TIME_LIMIT = 25 * SECOND;
+const ENRICH_TIME_LIMIT = 25 * SECOND;
 
 async function enrich(askInTurn: AskInTurn, requests: EnrichmentRequest[]) {
   let items: EnrichedItem[] | undefined;
