@@ -1,0 +1,40 @@
+import type { RecordsByTable, Stamp, TableName } from "../records";
+
+/** Parents first. */
+export const TABLE_NAMES = ["folders", "notes", "words"] as const satisfies TableName[];
+
+export type SyncRecord = RecordsByTable[TableName];
+
+/** The body of `POST /sync/push`. */
+export type RecordLists = { [Table in TableName]: RecordsByTable[Table][] };
+
+export interface Changes extends RecordLists {
+  /** Records that are gone for good: deleted long ago, or merged into another word. */
+  purgedIds: string[];
+}
+
+export type RejectionCode = "invalid_record" | "note_full" | "too_many_notes";
+
+export interface Rejection {
+  /** Null for a record that came without one. */
+  id: string | null;
+  code: RejectionCode;
+}
+
+/** The pushed records as they are now stored, and whatever else the push changed. */
+export interface PushAnswer extends Changes {
+  rejected: Rejection[];
+}
+
+export interface PullAnswer extends Changes {
+  /** The `since` of the next pull. */
+  cursor: Stamp;
+  hasMore: boolean;
+  /** How many changes follow this page. */
+  remaining: number;
+}
+
+export function changedIds(changes: Changes): string[] {
+  const records = TABLE_NAMES.flatMap((table): SyncRecord[] => changes[table]);
+  return [...records.map(({ id }) => id), ...changes.purgedIds];
+}
