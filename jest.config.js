@@ -3,12 +3,17 @@ const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 // Packages that ship ES modules only, which jest 29 cannot load untransformed.
 const moduleOnlyPackages = [
   "@exodus/bytes",
+  "@fastify/static",
   "@reduxjs",
   "content-disposition",
   "cookie",
+  "dom(elementtype|handler|utils|-serializer)",
+  "entities",
+  "htmlparser2",
   "immer",
   "jose",
   "oauth4webapi",
+  "oidc-provider",
   "openid-client",
   "react-redux",
 ];

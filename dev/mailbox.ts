@@ -9,6 +9,9 @@ export interface ReceivedMail extends Mail {
   code: string | undefined;
 }
 
+/** The sender is kept waiting until this has finished. */
+type MailListener = (mail: ReceivedMail) => void | Promise<void>;
+
 export interface Mailbox {
   /** What SMTP_URL would be. */
   url: string;
@@ -20,7 +23,7 @@ export interface Mailbox {
   reopen: () => Promise<void>;
 }
 
-async function listen(port: number, receive: (mail: ReceivedMail) => void): Promise<SMTPServer> {
+async function listen(port: number, receive: MailListener): Promise<SMTPServer> {
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
@@ -28,9 +31,9 @@ async function listen(port: number, receive: (mail: ReceivedMail) => void): Prom
     onData(stream, session, done) {
       buffer(stream)
         .then((source) => PostalMime.parse(source))
-        .then(({ subject = "", text = "" }) => {
+        .then(async ({ subject = "", text = "" }) => {
           for (const { address } of session.envelope.rcptTo) {
-            receive({ to: address, subject, text, code: /\b\d{6}\b/.exec(text)?.[0] });
+            await receive({ to: address, subject, text, code: /\b\d{6}\b/.exec(text)?.[0] });
           }
           done();
         }, done);
@@ -43,11 +46,11 @@ async function listen(port: number, receive: (mail: ReceivedMail) => void): Prom
 }
 
 /** A real SMTP server on loopback that keeps what it receives and delivers nothing. */
-export async function startMailbox(onMail?: (mail: ReceivedMail) => void): Promise<Mailbox> {
+export async function startMailbox(onMail?: MailListener): Promise<Mailbox> {
   const mails: ReceivedMail[] = [];
-  function receive(mail: ReceivedMail) {
+  async function receive(mail: ReceivedMail) {
     mails.push(mail);
-    onMail?.(mail);
+    await onMail?.(mail);
   }
 
   let smtp = await listen(0, receive);

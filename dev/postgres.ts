@@ -1,7 +1,7 @@
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync } from "node:fs";
 import { userInfo } from "node:os";
-import { parseEnv } from "node:util";
 import { Client, DatabaseError, escapeIdentifier } from "pg";
+import { readEnvironment } from "@/server/settings/settings";
 
 const SOCKET_FOLDERS = ["/var/run/postgresql", "/tmp"];
 const NO_SUCH_DATABASE = "3D000";
@@ -16,9 +16,7 @@ function localDatabaseUrl(): string {
 
 /** DATABASE_URL from the environment or .env, or else the local server. Reads no other setting. */
 export function developmentDatabaseUrl(): string {
-  const file = parseEnv(existsSync(".env") ? readFileSync(".env", "utf8") : "");
-  const { DATABASE_URL } = { ...file, ...process.env } as NodeJS.Dict<string>;
-  return DATABASE_URL || localDatabaseUrl();
+  return readEnvironment().DATABASE_URL ?? localDatabaseUrl();
 }
 
 /** The address of another database on the same server. */

@@ -3,6 +3,7 @@ import type { AiModel } from "./ai/model";
 import type { Database } from "./database/database";
 import type { LogOptions } from "./http/logging";
 import type { Mailer } from "./mail/mailer";
+import type { PrintReader } from "./reader/print-reader";
 import type { SignInProvider } from "./sign-in/provider";
 
 /** All that the server is given. Each feature's routes receive it as their plugin options. */
@@ -11,6 +12,8 @@ export interface ServerParts {
   mailer: Mailer;
   /** In the order in which they are tried. */
   models: AiModel[];
+  /** Reads the pages that no model does. The server starts its own if left out. */
+  printReader?: PrintReader;
   signInProviders: SignInProvider[];
   clock: Clock;
   /** The origin at which browsers and phones reach this server. */

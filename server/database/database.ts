@@ -11,6 +11,7 @@ export function openDatabase(url: string): Database {
     connectionString: url,
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
     // A server that dies in a transaction must not keep an account's row locked.
     idle_in_transaction_session_timeout: MINUTE,
   });

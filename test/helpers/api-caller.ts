@@ -36,3 +36,8 @@ export function apiCaller(url: string, token?: string): ApiCaller {
     delete: caller("DELETE"),
   };
 }
+
+/** An answer in brief: "200", or "400 wrong_code". */
+export function outcomeOf({ status, body }: Pick<Answer<unknown>, "status" | "body">): string {
+  return status < 400 ? String(status) : `${status} ${(body as ErrorBody).error.code}`;
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { startMailbox, type Mailbox } from "@/dev/mailbox";
-import { claimPort } from "@/dev/ports";
+import { holdPort, type HeldPort } from "@/dev/ports";
 import type { SignedIn } from "@/domain/account";
 import { systemClock } from "@/domain/clock";
 import type { AccountSettings } from "@/domain/records";
@@ -8,6 +8,7 @@ import { startSession } from "@/server/accounts/sessions";
 import { findOrCreateUser } from "@/server/accounts/users";
 import { openDatabase, type Database } from "@/server/database/database";
 import { migrate } from "@/server/database/migrate";
+import { drain } from "@/server/http/listen";
 import { smtpMailer } from "@/server/mail/mailer";
 import type { ServerParts } from "@/server/parts";
 import { buildServer } from "@/server/server";
@@ -19,7 +20,8 @@ export type TestAccount = SignedIn & ApiCaller;
 export interface TestServerOptions extends Partial<Omit<ServerParts, "database">> {
   /** Stands this server beside another one, on that one's database. */
   databaseUrl?: string;
-  port?: number;
+  /** For callers that must know the address before the server starts. */
+  heldPort?: HeldPort;
 }
 
 /** Its `get`, `post`, `patch` and `delete` send no token. */
@@ -42,12 +44,12 @@ export function newEmail(): string {
 
 /** The real server on a loopback port, with a database and an SMTP mailbox of its own. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const { databaseUrl: sharedDatabaseUrl, port: chosenPort, ...overrides } = options;
+  const { databaseUrl: sharedDatabaseUrl, heldPort, ...overrides } = options;
   const databaseUrl = sharedDatabaseUrl ?? (await createTestDatabase());
   const database = openDatabase(databaseUrl);
   await migrate(database);
   const mailbox = await startMailbox();
-  const port = chosenPort ?? (await claimPort());
+  const { port, release } = heldPort ?? (await holdPort());
   const url = `http://127.0.0.1:${port}`;
   const parts: ServerParts = {
     database,
@@ -62,12 +64,9 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
 
   async function listen() {
     const server = await buildServer(parts);
+    await release();
     await server.listen({ port, host: "127.0.0.1" });
-    return async () => {
-      const closing = server.close();
-      server.server.closeAllConnections();
-      await closing;
-    };
+    return () => drain(server, 0);
   }
   let stopListening = await listen();
 

@@ -1,10 +1,13 @@
+import { DAY } from "@/domain/clock";
 import type { User } from "@/domain/records";
 import { apiCaller } from "@/test/helpers/api-caller";
+import { createFakeClock } from "@/test/helpers/clock";
 import { startTestServer, type TestServer } from "@/test/helpers/server";
 
+const clock = createFakeClock();
 let server: TestServer;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ clock });
 });
 afterAll(() => server.close());
 
@@ -41,4 +44,15 @@ test("signing out ends that session and no other", async () => {
   expect((await phone.post("/auth/sign-out")).status).toBe(204);
   expect((await phone.get("/account")).status).toBe(401);
   expect((await tablet.get("/account")).status).toBe(200);
+});
+
+test("a session lasts while it is used, and ends after a year without use", async () => {
+  const used = await server.signIn();
+  const idle = await server.signIn();
+  clock.advance(300 * DAY);
+  await used.get("/account");
+  clock.advance(65 * DAY);
+
+  expect((await used.get("/account")).status).toBe(200);
+  expect((await idle.get("/account")).status).toBe(401);
 });
