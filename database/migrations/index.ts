@@ -1,8 +1,9 @@
 import { inTransaction, type Connection } from "../sql";
 import { notebook } from "./001-notebook";
+import { scans } from "./002-scans";
 
 /** A released migration never changes: a new format is a new file at the end of this list. */
-const MIGRATIONS = [notebook];
+const MIGRATIONS = [notebook, scans];
 
 export async function migrate(connection: Connection): Promise<void> {
   const [row] = await connection.getAllAsync<{ user_version: number }>("PRAGMA user_version", []);
