@@ -5,6 +5,7 @@ import fastify, { type FastifyInstance } from "fastify";
 import { MINUTE } from "@/domain/clock";
 import { requireSignIn } from "./accounts/authentication";
 import { accountRoutes } from "./accounts/routes";
+import { dictionaryRoutes } from "./dictionary/routes";
 import { enrichRoutes } from "./enrich/routes";
 import { ApiError } from "./http/api-error";
 import { corsOptions, SECURITY_HEADERS } from "./http/browser-policy";
@@ -24,6 +25,7 @@ async function signedInRoutes(server: FastifyInstance, parts: ServerParts) {
   server.addHook("onRequest", server.rateLimit(CALLS_PER_ACCOUNT));
   await server.register(accountRoutes, parts);
   await server.register(syncRoutes, parts);
+  await server.register(dictionaryRoutes);
   await server.register(enrichRoutes, parts);
   await server.register(ocrRoutes, parts);
 }

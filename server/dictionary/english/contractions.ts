@@ -1,0 +1,34 @@
+import { openFunctionWords, type FunctionWord } from "../function-words";
+
+const listedWord = openFunctionWords(__dirname);
+
+const LONG_FORMS = Object.entries({
+  "n't": ["not"],
+  "'m": ["am"],
+  "'re": ["are"],
+  "'s": ["is", "has"],
+  "'ve": ["have"],
+  "'d": ["would", "had"],
+  "'ll": ["will"],
+});
+
+function contraction(word: string): FunctionWord | undefined {
+  const [ending, longForms = []] = LONG_FORMS.find(([short]) => word.endsWith(short)) ?? [];
+  const host = ending && word.slice(0, -ending.length);
+  if (!host || !listedWord(host)) {
+    return undefined;
+  }
+  const senses = longForms
+    .map((longForm) => `${host === "i" ? "I" : host} ${longForm}`)
+    .map((words) => ({
+      partOfSpeech: ending === "n't" ? ("auxiliary verb" as const) : ("phrase" as const),
+      baseForm: null,
+      meanings: { en: `short for “${words}”`, es: `contracción de «${words}»` },
+    }));
+  return { senses, hasOtherSenses: false };
+}
+
+/** A listed function word, or a contraction of one. */
+export function functionWord(term: string): FunctionWord | undefined {
+  return listedWord(term) ?? contraction(term.toLowerCase());
+}

@@ -1,0 +1,41 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import { isPartOfSpeech } from "@/domain/parts-of-speech";
+import { once } from "@/server/language/once";
+
+import type { FoundSense } from "./entry";
+import { groupBy } from "./lists";
+
+export interface FunctionWord {
+  senses: Omit<FoundSense, "reading">[];
+  /** Whether the general sources' senses of the word are worth offering after these. */
+  hasOtherSenses: boolean;
+}
+
+const OTHER_SENSES = "+";
+
+/** Reads a language's `function-words.txt`: word | part of speech | base form | English | Spanish. */
+export function openFunctionWords(folder: string): (word: string) => FunctionWord | undefined {
+  const load = once(() => {
+    const rows = readFileSync(path.join(folder, "function-words.txt"), "utf8")
+      .split("\n")
+      .filter((line) => line.trim() && !line.startsWith("#"))
+      .map((line) => line.split("|").map((cell) => cell.trim()));
+    return groupBy(rows, ([word = ""]) => word.replace(OTHER_SENSES, ""));
+  });
+
+  return (word) => {
+    const rows = load().get(word) ?? load().get(word.toLowerCase());
+    return (
+      rows && {
+        hasOtherSenses: rows.some(([marked]) => marked?.endsWith(OTHER_SENSES)),
+        senses: rows.map(([, label = "", baseForm, en, es]) => ({
+          partOfSpeech: isPartOfSpeech(label) ? label : null,
+          baseForm: baseForm || null,
+          meanings: { en, es },
+        })),
+      }
+    );
+  };
+}

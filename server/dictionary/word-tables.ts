@@ -1,0 +1,37 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import { brotliDecompressSync } from "node:zlib";
+
+import type { PartOfSpeech } from "@/domain/parts-of-speech";
+import { once } from "@/server/language/once";
+
+import { linesStartingWith } from "./sorted-lines";
+
+/** What `npm run dictionary` derives. A line is a headword, a tab and one of these rows as JSON. */
+export interface WordTables {
+  "en-es": [partOfSpeech: PartOfSpeech | null, meanings: string[]];
+  "es-en": [partOfSpeech: PartOfSpeech | null, frequency: number, meanings: string[]];
+  "ja-en": [
+    reading: string,
+    commonness: number,
+    conjugations: string,
+    ...senses: [PartOfSpeech | null, string][],
+  ];
+  /** From kana to the headwords of `ja-en` that are read that way. */
+  "ja-kana": [headword: string, commonness: number];
+  /** The WordNet sense of a noun that goes first although another was counted more often. */
+  "en-everyday": [senseNumber: number];
+}
+
+export function tablePath(name: keyof WordTables): string {
+  return path.join(__dirname, "data", `${name}.tsv.br`);
+}
+
+/** Gives a headword's rows. The table is read at first use, and stays one buffer. */
+export function openTable<Name extends keyof WordTables>(name: Name) {
+  const load = once(() => brotliDecompressSync(readFileSync(tablePath(name))));
+  return (headword: string): WordTables[Name][] =>
+    linesStartingWith(load(), `${headword}\t`).map((line) =>
+      JSON.parse(line.slice(headword.length))
+    );
+}
