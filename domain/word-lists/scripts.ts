@@ -1,0 +1,11 @@
+/** Parts of character classes, for patterns with the u flag. */
+export const HAN = String.raw`\p{Script=Han}`;
+export const KANA = String.raw`\p{Script=Hiragana}\p{Script=Katakana}ー`;
+export const TONE_MARKS = "āáǎàēéěèīíǐìōóǒòūúǔùǖǘǚǜ";
+
+export const HAS_KANA = new RegExp(`[${KANA}]`, "u");
+export const HAS_HAN_OR_KANA = new RegExp(`[${HAN}${KANA}]`, "u");
+export const ONLY_KANA = new RegExp(`^[${KANA}\\s・、/~〜～]+$`, "u");
+export const HAS_TONE = new RegExp(`[${TONE_MARKS}]|[a-z][1-5]`, "iu");
+/** Spanish and French share pinyin's rising and falling marks, but not these. */
+export const SURELY_PINYIN = /[āǎēěīǐōǒūǔǖǘǚǜ]|[aeiounrg][1-4]/i;
