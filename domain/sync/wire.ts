@@ -38,3 +38,10 @@ export function changedIds(changes: Changes): string[] {
   const records = TABLE_NAMES.flatMap((table): SyncRecord[] => changes[table]);
   return [...records.map(({ id }) => id), ...changes.purgedIds];
 }
+
+export function parentIdOf(record: SyncRecord): string | null {
+  if ("noteId" in record) {
+    return record.noteId;
+  }
+  return "folderId" in record ? record.folderId : null;
+}

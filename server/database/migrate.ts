@@ -2,10 +2,12 @@ import { Migrator, type Migration } from "kysely";
 import type { Database } from "./database";
 import * as accounts from "./migrations/001-accounts";
 import * as quotas from "./migrations/002-quotas";
+import * as records from "./migrations/003-records";
 
 const MIGRATIONS: Record<string, Migration> = {
   "001-accounts": accounts,
   "002-quotas": quotas,
+  "003-records": records,
 };
 
 /** Brings the schema up to date. A lock in PostgreSQL makes servers that start together take turns. */
