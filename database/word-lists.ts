@@ -2,7 +2,7 @@ import { NotebookError } from "@/domain/notebook-error";
 import type { Word } from "@/domain/records";
 import { identityKey } from "@/domain/word-identity";
 import type { ListEntry } from "@/domain/word-lists/entries";
-import { withDistinctNames } from "@/domain/word-lists/outline";
+import { outlineOfScope, type ExportScope } from "@/domain/word-lists/outline";
 import { planImport, wordOf, type Destination, type ImportPlan } from "@/domain/word-lists/plan";
 import type { PlannedFolder } from "@/domain/word-lists/shelves";
 import type { ExportedList } from "@/domain/word-lists/write";
@@ -96,28 +96,8 @@ export async function undoImport(transaction: Transaction, receipt: ImportReceip
   }
 }
 
-export type ExportScope = { noteId: string } | { folderId: string } | "notebook";
-
-/** The notes and the empty folders in a scope, and its name unless it is the whole notebook. */
-export async function readExportOutline(reader: Reader, scope: ExportScope) {
-  const { folders, notes } = withDistinctNames(await readLibrary(reader));
-  const id = scope === "notebook" ? null : "noteId" in scope ? scope.noteId : scope.folderId;
-  const nameOfFolder = (folderId: string | null) =>
-    folders.find((folder) => folder.id === folderId)?.name ?? null;
-  return {
-    name: notes.find((note) => note.id === id)?.title ?? nameOfFolder(id),
-    notes: notes
-      .filter((note) => id === null || note.id === id || note.folderId === id)
-      .map((note) => ({ ...note, folder: nameOfFolder(note.folderId) })),
-    emptyFolders: folders
-      .filter((folder) => id === null || folder.id === id)
-      .filter((folder) => notes.every((note) => note.folderId !== folder.id))
-      .map((folder) => folder.name),
-  };
-}
-
 export async function readExport(reader: Reader, scope: ExportScope) {
-  const { name, emptyFolders, notes: outlined } = await readExportOutline(reader, scope);
+  const { name, emptyFolders, notes: outlined } = outlineOfScope(await readLibrary(reader), scope);
   const notes: ExportedList["notes"] = [];
   for (const { id, folder, title, lang } of outlined) {
     notes.push({ folder, title, lang, words: (await readNotePage(reader, id))?.words ?? [] });

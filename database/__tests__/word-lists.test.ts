@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { STUDY_LANGUAGES } from "@/domain/languages";
 import { TEXT_LIMITS, type TextField } from "@/domain/limits";
 import { cleanField, cutText } from "@/domain/text";
+import type { ExportScope } from "@/domain/word-lists/outline";
 import type { Destination } from "@/domain/word-lists/plan";
 import { writeList, type ExportFormat } from "@/domain/word-lists/write";
 import { numberedTerms, openTestNotebook, seedNote } from "@/test/helpers/notebook";
@@ -12,7 +13,7 @@ import { createFolder } from "../folders";
 import { readLibrary } from "../library";
 import type { Notebook } from "../notebook";
 import { addWords } from "../placement";
-import { importList, previewImport, readExport, undoImport, type ExportScope } from "../word-lists";
+import { importList, previewImport, readExport, undoImport } from "../word-lists";
 
 const NEW_NOTE: Destination = { title: "List", lang: "en" };
 

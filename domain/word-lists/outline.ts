@@ -47,3 +47,23 @@ export function withDistinctNames({ folders, notes }: Outline): Outline {
     notes: toldApart(notes, "title", (note) => `${note.folderId} ${note.lang}`),
   };
 }
+
+export type ExportScope = { noteId: string } | { folderId: string } | "notebook";
+
+/** The notes and the empty folders in a scope, and its name unless it is the whole notebook. */
+export function outlineOfScope(outline: Outline, scope: ExportScope) {
+  const { folders, notes } = withDistinctNames(outline);
+  const [id] = scope === "notebook" ? [] : Object.values(scope);
+  const nameOfFolder = (folderId: string | null | undefined) =>
+    folders.find((folder) => folder.id === folderId)?.name ?? null;
+  return {
+    name: notes.find((note) => note.id === id)?.title ?? nameOfFolder(id),
+    notes: notes
+      .filter((note) => !id || note.id === id || note.folderId === id)
+      .map((note) => ({ ...note, folder: nameOfFolder(note.folderId) })),
+    emptyFolders: folders
+      .filter((folder) => !id || folder.id === id)
+      .filter((folder) => notes.every((note) => note.folderId !== folder.id))
+      .map((folder) => folder.name),
+  };
+}

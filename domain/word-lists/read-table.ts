@@ -7,7 +7,7 @@ import { guessSeparator, QUOTING_SEPARATORS, SEPARATORS } from "./separators";
 import { splitQuoted } from "./split-quoted";
 import { splitTyped } from "./split-typed";
 import { collectRows, mostOf, sampleOf } from "./table";
-import type { ListContent, Row, SheetCell, Table } from "./table";
+import type { ListContent, Row, SheetCell, Table, TableChoices } from "./table";
 import { breakSingleLine, mendWideRows } from "./unquoted-lists";
 
 const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g;
@@ -37,8 +37,10 @@ function undress(rows: Row[], labels: string[]): Row[] {
   });
 }
 
-function toTable(rows: Row[], separator: string | null): Table {
-  const { headingRows, labels } = findHeadings(rows);
+function toTable(rows: Row[], separator: string | null, choices: TableChoices): Table {
+  const found = findHeadings(rows);
+  const headingRows = choices.headingRows ?? found.headingRows;
+  const labels = headingRows < found.headingRows ? [] : found.labels;
   const body = rows.slice(headingRows);
   const isAlsoPunctuation = separator === SEPARATORS.comma || separator === SEPARATORS.semicolon;
   const mended = isAlsoPunctuation ? mendWideRows(body, separator, labels.length) : body;
@@ -50,9 +52,9 @@ function toTable(rows: Row[], separator: string | null): Table {
   };
 }
 
-function readAnki(headers: AnkiHeaders, chosen: string | undefined): Table {
+function readAnki(headers: AnkiHeaders, choices: TableChoices): Table {
   const { body, columns, declaredRoles } = headers;
-  const separator = chosen ?? headers.separator ?? guessSeparator(body);
+  const separator = choices.separator ?? headers.separator ?? guessSeparator(body);
   const split = separator === headers.separator ? splitQuoted : splitterFor(separator);
   const rows = collectRows(split(body, separator));
   const isHtml = headers.isHtml ?? hasAnkiMarkup(rows);
@@ -61,7 +63,7 @@ function readAnki(headers: AnkiHeaders, chosen: string | undefined): Table {
       declaredRoles.has(column) ? cell : plainField(cell, isHtml)
     ),
     separator,
-    headingRows: 0,
+    headingRows: choices.headingRows ?? 0,
     labels: collectRows(split(columns, separator))[0]?.cells ?? [],
     declaredRoles,
   };
@@ -71,17 +73,19 @@ function splitterFor(separator: string) {
   return QUOTING_SEPARATORS.includes(separator) ? splitQuoted : splitTyped;
 }
 
-function readText(original: string, chosen: string | undefined): Table {
+function readText(original: string, choices: TableChoices): Table {
   refuseIfTooLarge(original.length);
   const whole = original.replace(/^\ufeff/, "").replace(/\r\n?|[\u2028\u2029]/g, "\n");
   const ankiHeaders = readAnkiHeaders(whole);
   if (ankiHeaders) {
-    return readAnki(ankiHeaders, chosen);
+    return readAnki(ankiHeaders, choices);
   }
   const [hintForExcel = "", hinted] = /^"?sep=(.)"?$/im.exec(whole.split("\n", 1)[0] ?? "") ?? [];
-  const text = hinted ? whole.slice(hintForExcel.length) : breakSingleLine(whole, chosen);
-  const separator = chosen ?? hinted ?? guessSeparator(text);
-  return toTable(collectRows(splitterFor(separator)(text, separator)), separator);
+  const text = hinted
+    ? whole.slice(hintForExcel.length)
+    : breakSingleLine(whole, choices.separator);
+  const separator = choices.separator ?? hinted ?? guessSeparator(text);
+  return toTable(collectRows(splitterFor(separator)(text, separator)), separator, choices);
 }
 
 function cellText(cell: SheetCell): string {
@@ -100,21 +104,21 @@ function* sheetRows(sheet: SheetCell[][]): Generator<Row> {
   }
 }
 
-function readSheet(sheet: SheetCell[][], chosen: string | undefined): Table {
+function readSheet(sheet: SheetCell[][], choices: TableChoices): Table {
   // Lines that were pasted into a sheet, separators and all, fill its first column only.
   const holdsLines = sheet.every(
     ([first = null, ...rest]) =>
       rest.length === 0 && !(first instanceof Date) && !cellText(first).includes("\n")
   );
   return holdsLines
-    ? readText(sheet.map(([first = null]) => cellText(first)).join("\n"), chosen)
-    : toTable(collectRows(sheetRows(sheet)), null);
+    ? readText(sheet.map(([first = null]) => cellText(first)).join("\n"), choices)
+    : toTable(collectRows(sheetRows(sheet)), null, choices);
 }
 
-/** Splits a list into rows and cells, guessing the separator unless one is chosen. */
-export function readTable(content: ListContent, separator?: string): Table {
+/** Splits a list into rows and cells, guessing whatever the learner has not chosen. */
+export function readTable(content: ListContent, choices: TableChoices = {}): Table {
   const table =
-    typeof content === "string" ? readText(content, separator) : readSheet(content, separator);
+    typeof content === "string" ? readText(content, choices) : readSheet(content, choices);
   if (table.rows.length === 0) {
     throw new ListRefusal("empty");
   }

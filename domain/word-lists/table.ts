@@ -29,6 +29,12 @@ export interface Table {
   declaredRoles?: Map<number, ColumnRole>;
 }
 
+/** What the learner may say in place of a guess. */
+export interface TableChoices {
+  separator?: string;
+  headingRows?: number;
+}
+
 const SAMPLE_SIZE = 200;
 // Titles, headers and empty folders do not count as rows, but are only told from words later.
 const SPARE_ROWS = 1_000;

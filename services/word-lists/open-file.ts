@@ -32,7 +32,7 @@ export async function openFile(file: PickedFile): Promise<NamedList[]> {
     const bytes = await file.read();
     refuseOtherKinds(file.name, bytes);
     refuseIfTooLarge(bytes.length);
-    return await listsIn(bytes, file.name.replace(/\.\w+$/, ""));
+    return await listsIn(bytes, file.name.replace(/(?<=\S)\.\w+$/, ""));
   } catch (cause) {
     throw cause instanceof ListRefusal ? cause : new ListRefusal("unreadable", { cause });
   }

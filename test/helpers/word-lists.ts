@@ -3,14 +3,14 @@ import writeXlsxFile from "write-excel-file/universal";
 import { guessColumns, type LanguageHints } from "@/domain/word-lists/columns";
 import { readEntries } from "@/domain/word-lists/entries";
 import { readTable } from "@/domain/word-lists/read-table";
-import type { ListContent, SheetCell } from "@/domain/word-lists/table";
+import type { ListContent, SheetCell, TableChoices } from "@/domain/word-lists/table";
 
-type Choices = Partial<LanguageHints> & { separator?: string };
+type Choices = Partial<LanguageHints> & TableChoices;
 
 /** Reads a list as the import screen does before the learner changes anything. */
-export function readList(content: ListContent, { separator, ...hints }: Choices = {}) {
-  const table = readTable(content, separator);
-  const columns = guessColumns(table, { nativeLang: "en", ...hints });
+export function readList(content: ListContent, choices: Choices = {}) {
+  const table = readTable(content, choices);
+  const columns = guessColumns(table, { nativeLang: "en", ...choices });
   const roles = columns.map(({ role }) => role);
   const { entries, skipped } = readEntries(table, roles);
   // Without their empty fields, words are short to write out in a test.

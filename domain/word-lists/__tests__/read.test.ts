@@ -99,6 +99,11 @@ describe("titles and headers", () => {
     expect(pairsIn(text)).toHaveLength(2);
   });
 
+  it("starts at the row that the learner chooses", () => {
+    expect(pairsIn("term,definition\nsol,sun", { headingRows: 0 })).toHaveLength(2);
+    expect(pairsIn("Mot,Sens\nsol,sun", { headingRows: 1 })).toEqual(["sol ⇒ sun"]);
+  });
+
   it("takes a lone Note column for a remark", () => {
     expect(readList("Word,Note\nsol,from page 3").words).toEqual([
       { term: "sol", memo: "from page 3" },
