@@ -11,10 +11,15 @@ export interface Mailer {
   send: (mail: Mail) => Promise<void>;
 }
 
+const LOOPBACK_HOSTS = ["localhost", "127.0.0.1", "[::1]"];
+
 /** Connects anew for each mail, so there is nothing to repair after the SMTP server was away. */
 export function smtpMailer(url: string, from: string): Mailer {
+  const { password, hostname } = new URL(url);
   const transport = createTransport({
     url,
+    // With smtp://, encryption is otherwise used only if the server offers it.
+    requireTLS: password !== "" && !LOOPBACK_HOSTS.includes(hostname),
     connectionTimeout: 10 * SECOND,
     greetingTimeout: 10 * SECOND,
     socketTimeout: 15 * SECOND,
