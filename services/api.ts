@@ -48,10 +48,9 @@ function toRequestError(error: unknown): unknown {
 interface ApiParts {
   baseUrl: string;
   token?: string;
-  onUnauthorized?: () => void;
 }
 
-export function createApi({ baseUrl, token, onUnauthorized }: ApiParts): Api {
+export function createApi({ baseUrl, token }: ApiParts): Api {
   const client = axios.create({
     baseURL: baseUrl,
     timeout: 30 * SECOND,
@@ -62,9 +61,6 @@ export function createApi({ baseUrl, token, onUnauthorized }: ApiParts): Api {
   });
   return async <Answer>(request: AxiosRequestConfig) => {
     const response = await client.request<Answer>(request).catch((error: unknown) => {
-      if (isAxiosError(error) && error.response?.status === 401) {
-        onUnauthorized?.();
-      }
       throw toRequestError(error);
     });
     if (response.status !== 204 && !response.data) {
