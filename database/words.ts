@@ -37,6 +37,19 @@ export async function readNotePage(reader: Reader, noteId: string): Promise<Note
   return note && !note.deleted ? { note, words } : null;
 }
 
+export async function readWordIds(reader: Reader, noteId: string): Promise<string[]> {
+  const rows = await reader.query<{ id: string }>(
+    "SELECT id FROM words WHERE noteId = ? AND deletedAt IS NULL",
+    noteId
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function readWordPage(reader: Reader, wordId: string) {
+  const [word] = await readLiveWords(reader, [wordId]);
+  return word ? { word, note: await requireLive(reader, "notes", word.noteId) } : null;
+}
+
 /** The live notes that have this word. */
 export function readNotesWith(reader: Reader, word: Pick<Word, "term" | "lang">): Promise<Note[]> {
   return selectRecords(

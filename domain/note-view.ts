@@ -52,3 +52,11 @@ export function arrangeWords<Item extends Word>(
   const shown = searchWords(filterWords(words, filter), query);
   return sort === "alphabetical" ? sortAlphabetically(shown, language) : shown;
 }
+
+const ONE_LINE = 40;
+
+/** Whether enough meanings run past one line for every row to get two. */
+export function hasLongMeanings(words: Word[]): boolean {
+  const long = words.filter((word) => (word.meaning?.length ?? 0) > ONE_LINE);
+  return long.length > words.length / 10;
+}

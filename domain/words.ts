@@ -11,8 +11,8 @@ import {
 import type { StudyLanguage } from "./languages";
 import { LIMITS } from "./limits";
 import { NotebookError } from "./notebook-error";
-import type { FieldSource, LearnerField, Stamp, TestResult, Word } from "./records";
-import { newRecord, personStamp, setAt } from "./stamps";
+import type { EntryField, FieldSource, LearnerField, Stamp, TestResult, Word } from "./records";
+import { newRecord, personStamp, setAt, setByLearner } from "./stamps";
 import { acceptText } from "./text";
 
 /** What a learner can set on a word. An empty text clears its field. */
@@ -102,40 +102,37 @@ export function copyWord(word: Word, id: string, noteId: string, now: number): W
   return { ...word, ...record, editedAt, noteId, mistakeCount: 0, lastResult: "none" };
 }
 
-/**
- * Takes one of the dictionary's senses. Its meaning, or its reading where it has no meaning in the
- * learner's language, counts as an edit. Unedited fields follow it, and the AI fills any gaps.
- */
+/** What choosing a sense sets: its reading, where it has no meaning in the learner's language. */
+export function chosenField(sense: Sense): "meaning" | "reading" {
+  return sense.meaning === null ? "reading" : "meaning";
+}
+
+/** Choosing a sense counts as an edit. Unedited fields follow it, and the AI fills any gaps. */
 export function chooseSense(word: Word, sense: Sense, now: number): Word {
-  const choice = pickFields(sense, [sense.meaning === null ? "reading" : "meaning"]);
-  const chosen = writeEntry(
-    setAt(word, choice, personStamp(now, word.updatedAt)),
-    choice,
-    "manual"
-  );
+  const choice = pickFields(sense, [chosenField(sense)]);
+  const chosen = writeEntry(setByLearner(word, choice, now), choice, "manual");
   const followed = writeEntry(chosen, pickFields(sense, uneditedFields(chosen)), "dictionary");
   const enrichState = emptyFields(followed).length > 0 ? "pending" : "done";
   return { ...followed, baseForm: sense.baseForm, enrichState };
 }
 
-/** Brings back the machine text that a word had `earlier`, wherever the learner has typed none. */
-export function restoreMachineText(word: Word, earlier: Word, now: number): Word {
+/**
+ * Undoes a change to an entry. The fields that the change `edited` go back to how they were
+ * `earlier`, and so does all machine text. What the learner has typed elsewhere since stays.
+ */
+export function revertEntry(word: Word, earlier: Word, edited: EntryField[], now: number): Word {
   if (word.term !== earlier.term) {
     return word;
   }
-  const restored = uneditedFields(word)
-    .filter((field) => !earlier.editedFields.includes(field))
-    .reduce(
-      (next, field) =>
-        writeEntry(next, pickFields(earlier, [field]), earlier.fieldSources[field] ?? "ai"),
-      word
-    );
-  return {
-    ...restored,
-    baseForm: earlier.baseForm,
-    enrichState: earlier.enrichState,
-    updatedAt: personStamp(now, word.updatedAt),
-  };
+  const machineFields = uneditedFields(word).filter(
+    (field) => !earlier.editedFields.includes(field)
+  );
+  const reverted = [...edited, ...machineFields].reduce(
+    (next, field) =>
+      writeEntry(next, pickFields(earlier, [field]), earlier.fieldSources[field] ?? "ai"),
+    setByLearner(word, pickFields(earlier, edited), now)
+  );
+  return { ...reverted, baseForm: earlier.baseForm, enrichState: earlier.enrichState };
 }
 
 export function answerWord(word: Word, result: TestResult, now: number): Word {

@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+
+import type { TrackedWord } from "@/domain/enrichment";
+import { useWaitReason } from "@/hooks/useFillProgress";
+
+import { Button } from "../ui/Button";
+import { Notice, type NoticeProps } from "../ui/Notice";
+import { retry } from "./word-actions";
+
+/** Says why words are waiting or have failed, and offers to retry the failed ones. */
+export function FillNotice({
+  words,
+  inset,
+}: { words: TrackedWord[] } & Pick<NoticeProps, "inset">) {
+  const { t } = useTranslation();
+  const waitReason = useWaitReason(words);
+  const failed = words.filter((word) => word.enrichState === "failed");
+
+  if (waitReason) {
+    return <Notice inset={inset} icon="cloud" message={t(`filling.waiting.${waitReason}`)} />;
+  }
+  if (failed.length === 0) {
+    return null;
+  }
+  const [silence = "unknown", ...otherReasons] = new Set(
+    failed.map((word) => word.progress?.silence)
+  );
+  return (
+    <Notice
+      inset={inset}
+      message={t(`filling.failed.${otherReasons.length === 0 ? silence : "unknown"}`, {
+        count: failed.length,
+      })}
+      action={
+        <Button
+          kind="quiet"
+          label={words.length === 1 ? t("common.retry") : t("filling.retryAll")}
+          onPress={() => retry(failed)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import type { LegendListRef } from "@legendapp/list/react-native";
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { TrackedWord } from "@/domain/enrichment";
+import { hasLongMeanings, type HideMode, type NoteView } from "@/domain/note-view";
+import type { Note } from "@/domain/records";
+import { usePeek } from "@/hooks/usePeek";
+import type { Selection } from "@/hooks/useSelection";
+import { useSettings } from "@/hooks/useStore";
+import { tap } from "@/services/device/haptics";
+
+import { CardList } from "../ui/CardList";
+import { openWord, removeWords, retry, toggleHighlight } from "./word-actions";
+import { WordRow, wordRowHeight } from "./WordRow";
+
+interface WordListProps {
+  note: Note;
+  words: TrackedWord[];
+  arrangement: NoteView;
+  hide: HideMode;
+  selection: Selection;
+  /** A word to bring into view once it is in the list. */
+  revealId?: string;
+}
+
+const deleteOne = (word: TrackedWord) => removeWords([word]);
+const retryOne = (word: TrackedWord) => retry([word]);
+
+export function WordList({ note, words, arrangement, hide, selection, revealId }: WordListProps) {
+  const { t } = useTranslation();
+  const { nativeLang } = useSettings();
+  const list = useRef<LegendListRef>(null);
+  const revealedId = useRef<string>(undefined);
+  const [peekedId, peek] = usePeek();
+  const [meaningLines] = useState(() =>
+    note.lang === nativeLang || hasLongMeanings(words) ? 2 : 1
+  );
+
+  useEffect(() => {
+    void list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [arrangement.filter, arrangement.sort, arrangement.query]);
+
+  useEffect(() => {
+    const index =
+      revealId === revealedId.current ? -1 : words.findIndex(({ id }) => id === revealId);
+    if (index >= 0) {
+      revealedId.current = revealId;
+      void list.current?.scrollToIndex({ index, animated: false });
+    }
+  }, [revealId, words]);
+
+  const hiddenIn = (word: TrackedWord) => (`${hide} ${word.id}` === peekedId ? "off" : hide);
+
+  function press(word: TrackedWord) {
+    if (selection.ids) {
+      selection.toggle(word.id);
+    } else if (hiddenIn(word) === "off") {
+      openWord(word.id, words);
+    } else {
+      peek(`${hide} ${word.id}`);
+    }
+  }
+
+  function select(word: TrackedWord) {
+    tap();
+    selection.toggle(word.id);
+  }
+
+  return (
+    <CardList
+      ref={list}
+      label={t("library.words")}
+      items={words}
+      getFixedItemSize={() => wordRowHeight(meaningLines)}
+      renderRow={(word) => (
+        <WordRow
+          word={word}
+          hide={hiddenIn(word)}
+          meaningLanguage={nativeLang}
+          meaningLines={meaningLines}
+          selected={selection.ids?.has(word.id)}
+          onPress={press}
+          onLongPress={select}
+          onHighlight={toggleHighlight}
+          onDelete={deleteOne}
+          onRetry={retryOne}
+        />
+      )}
+    />
+  );
+}
