@@ -4,7 +4,7 @@ import { LIMITS } from "../limits";
 import { isPartOfSpeech } from "../parts-of-speech";
 import { languageNamed, roleNamed, type ColumnRole } from "./column-names";
 import { splitFurigana } from "./furigana";
-import { HAS_HAN_OR_KANA, HAS_TONE, ONLY_KANA, SURELY_PINYIN } from "./scripts";
+import { HAS_HAN_OR_KANA, HAS_IPA, isShapedLikePinyin, ONLY_KANA, SURELY_PINYIN } from "./scripts";
 import { hasText, mostOf, sampleOf, type Table } from "./table";
 
 export interface Column {
@@ -20,8 +20,8 @@ export interface LanguageHints {
   nativeLang: MeaningLanguage;
 }
 
-const NUMBERING = /^\d+[.)]?$/;
-const IPA = /^\/.+\/$|[ˈˌːəɪʊʃʒθðŋɲɾʌɔɑɛ]/;
+// Row numbers, and the levels of the CEFR, JLPT and HSK.
+const NUMBERING = /^(?:\d+[.)]?|[ABC][12]|N[1-5]|HSK ?\d)$/;
 const SHORT_PART_OF_SPEECH = /^(?:n|v|vt|vi|adj|adv|prep|pron|conj|n?[mf])\.?$|^.{1,3}[词詞]$/i;
 const SENTENCE_END = /[.!?。！？]["”»」]?$/;
 
@@ -35,11 +35,12 @@ function mostMatch({ values }: Column, pattern: RegExp): boolean {
 
 function holdsReadings(column: Column, terms: Column): boolean {
   if (!mostMatch(terms, HAS_HAN_OR_KANA)) {
-    return mostMatch(column, IPA);
+    return mostMatch(column, HAS_IPA) || mostMatch(column, /^\/.+\/$/);
   }
   return (
     mostOf(column.values, (value) => ONLY_KANA.test(splitFurigana(value).reading ?? value)) ||
-    (mostMatch(column, HAS_TONE) && column.values.some((value) => SURELY_PINYIN.test(value)))
+    (mostOf(column.values, isShapedLikePinyin) &&
+      column.values.some((value) => SURELY_PINYIN.test(value)))
   );
 }
 

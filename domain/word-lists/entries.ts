@@ -8,10 +8,12 @@ import { isOwnExport, type ListedWord } from "./own-columns";
 import { ONLY_KANA } from "./scripts";
 import { hasText, type Row, type Table } from "./table";
 
+type ListedField = Exclude<TextField, "baseForm">;
+
 export type SkipReason =
   | { code: "heading" | "noTerm" | "unclosedQuote" | "extraCells" }
   | { code: "garbled" | "dateCell" | "spreadsheetError" | "unknownLanguage" }
-  | { code: "tooLong"; field: TextField; limit: number }
+  | { code: "tooLong"; field: ListedField; limit: number }
   | { code: "repeated"; firstLine: number }
   | { code: "inNote"; title: string };
 
@@ -32,19 +34,21 @@ export interface ListEntry {
   folder: string | null;
 }
 
-const EXCERPT_LENGTH = 80;
+const EXCERPT_LENGTH = 48;
 const SPREADSHEET_ERROR = /^#(?:NAME\?|REF!|VALUE!|DIV\/0!|N\/A|ERROR!|¿NOMBRE\?)$/;
 // The replacement character and private-use codes, which no font shows as what was written.
 const GARBLED = /[\ufffd\ue000-\uf8ff]/;
-const MARKDOWN_HEADING = /^#+ /;
+const SECTION_HEADING = /^#+ |[:：]\s*$/;
 const HIGHLIGHT_MARK = /(?:^|\s)marked(?:\s|$)|^(?:yes|y|true|1|x|s[ií]|是|はい|예|[*★⭐✓○])$/i;
 
-export function excerptOf(text: string): string {
+/** The start of some cells, on one line. */
+export function excerptOf(cells: string[]): string {
+  const text = cells.filter(hasText).join(" · ").trim();
   const excerpt = cutText(text.slice(0, EXCERPT_LENGTH * 2), EXCERPT_LENGTH);
   return cleanField("term", excerpt) + (excerpt.length < text.length ? "…" : "");
 }
 
-export function lengthProblem(field: TextField, text: string | null): SkipReason | undefined {
+export function lengthProblem(field: ListedField, text: string | null): SkipReason | undefined {
   const limit = TEXT_LIMITS[field];
   // A code point takes one or two units, so that most texts need no counting.
   const isTooLong =
@@ -70,11 +74,11 @@ function rowProblem(row: Row, roles: ColumnRole[], isExact: boolean): SkipReason
   return code ? { code } : undefined;
 }
 
-/** The header again, as where two lists were joined, or a Markdown heading or Anki comment. */
+/** The header again, as where two lists were joined, or a lone "# Food" or "Food:". */
 function isHeadingAmongWords({ cells }: Row, labels: string[]): boolean {
   return (
     (labels.length > 1 && labels.every((label, column) => label === cells[column]?.trim())) ||
-    (MARKDOWN_HEADING.test(cells[0] ?? "") && !cells.slice(1).some(hasText))
+    (SECTION_HEADING.test(cells[0] ?? "") && !cells.slice(1).some(hasText))
   );
 }
 
@@ -94,7 +98,7 @@ function withFuriganaApart(word: ListedWord): ListedWord {
 }
 
 function toEntry(row: Row, roles: ColumnRole[], isExact: boolean): ListEntry | SkipReason {
-  const textOf = (role: ColumnRole, field: TextField) => {
+  const textOf = (role: ColumnRole, field: ListedField) => {
     const cell = row.cells[roles.indexOf(role)];
     return (cell && cleanField(field, cell)) || null;
   };
@@ -142,8 +146,7 @@ export function readEntries(table: Table, roles: ColumnRole[]) {
         ? { code: "heading" }
         : (rowProblem(row, roles, isExact) ?? toEntry(row, roles, isExact));
     if ("code" in result) {
-      const cells = row.cells.filter(hasText).map((cell) => cell.trim());
-      skipped.push({ line: row.line, excerpt: excerptOf(cells.join(" · ")), reason: result });
+      skipped.push({ line: row.line, excerpt: excerptOf(row.cells), reason: result });
     } else {
       entries.push(result);
     }

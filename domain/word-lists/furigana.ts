@@ -1,9 +1,10 @@
-import { HAN, HAS_KANA, HAS_TONE, KANA, ONLY_KANA, TONE_MARKS } from "./scripts";
+import { HAN, HAS_IPA, HAS_KANA, HAS_TONE, KANA, ONLY_KANA, TONE_MARKS } from "./scripts";
 
 // Anki puts a space before each annotated run: `お 茶[ちゃ]`. The bounds keep the search linear.
 const BASE = ` ?([${HAN}][${HAN}${KANA}]{0,30})`;
 const IN_SQUARE_BRACKETS = new RegExp(String.raw`${BASE}\[([^\[\]]{1,60})\]`, "gu");
 const AFTER_WHOLE_TERM = new RegExp(`^${BASE} ?[(（【]([^()（）【】]{2,60})[)）】]$`, "u");
+const BEFORE_TRANSCRIPTION = /^([^[/]*[^[/ ]) ?(\[[^\]]+\]|\/[^/]+\/)$/;
 const PINYIN_LETTERS = new RegExp(`^[a-zü${TONE_MARKS}1-5' ]+$`, "iu");
 
 /** Textbooks also put grammar in brackets: 元気[な], 勉強(する). */
@@ -36,8 +37,12 @@ export function splitFurigana(annotated: string): { text: string; reading: strin
   return { text: text + rest, reading: readUpTo > 0 ? reading + rest : null };
 }
 
-/** A term may also be followed by its reading in other brackets: 学校（がっこう）. */
+/** A term may also be followed by its reading in other brackets: 学校（がっこう）, or "sun /sʌn/". */
 export function splitTerm(term: string): { text: string; reading: string | null } {
+  const [, spelling, sounds = ""] = BEFORE_TRANSCRIPTION.exec(term) ?? [];
+  if (spelling && HAS_IPA.test(sounds)) {
+    return { text: spelling, reading: sounds };
+  }
   const parted = splitFurigana(term.replace(AFTER_WHOLE_TERM, "$1[$2]"));
   return parted.reading ? parted : { text: term, reading: null };
 }

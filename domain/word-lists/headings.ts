@@ -2,6 +2,7 @@ import { languageNamed, roleNamed } from "./column-names";
 import { hasText, mostOf, sampleOf, type Row, type Table } from "./table";
 
 const ROWS_ABOVE_HEADER = 10;
+const TITLE_WORDS = /\s\d|vocab|\s(?:list|words)|単語|词汇|生词|단어/i;
 const NUMBERED_TITLE =
   /^(?:(?:unit|lesson|chapter|week|day|unidad|lección|capítulo|tema)\s*\d|第.{1,3}[课課章]|\d+과)/i;
 
@@ -11,7 +12,9 @@ function namesAmong(cells: string[]): number {
   const namesWords = cells.some(
     (cell, column) => names[column] === "term" || names[column] === "meaning" || languageNamed(cell)
   );
-  return namesWords ? new Set(names.filter(Boolean)).size : 0;
+  // Columns may be "Example 1" and "Example 2", but "word 1" is a word.
+  const isNumberedWord = cells.some((cell, column) => names[column] === "term" && /\d/.test(cell));
+  return namesWords && !isNumberedWord ? new Set(names.filter(Boolean)).size : 0;
 }
 
 export function isHeader(cells: string[]): boolean {
@@ -32,13 +35,18 @@ function headsTheList(row: Row, index: number, rows: Row[]): boolean {
   if (rows.every((other) => filledCells(other) === 1)) {
     return standsApart && index < 2 && isNameOfWords(row.cells.join(""));
   }
+  const [first = "", ...others] = row.cells;
+  // "Word; Übersetzung" is a header, although its second name is not a known one.
+  if (index === 0 && /^[A-Z]/.test(first) && isNameOfWords(first) && !others.some(roleNamed)) {
+    return others.some(hasText) && !isHeader(rows[1]?.cells ?? []);
+  }
   const onlyTitlesAbove = rows.slice(0, index).every((above) => filledCells(above) === 1);
   return namesAmong(row.cells) >= (standsApart || onlyTitlesAbove ? 2 : 3);
 }
 
 /** Alone on its line, "question" or "front" is far more often a word than a header. */
 function isNameOfWords(cell: string): boolean {
-  const isOrdinaryWord = /^(front|question|phrase|expression|character)/i.test(cell.trim());
+  const isOrdinaryWord = /^(front|question|phrase|expression|character)|\d/i.test(cell.trim());
   return roleNamed(cell)?.role === "term" && !isOrdinaryWord;
 }
 
@@ -52,7 +60,13 @@ function startsWithTitle([first, ...rest]: Row[]): boolean {
   }
   // A word that has no meaning yet is told from a title by its small letter.
   const looksLikeTitle = filledCells(first) === 1 && !/^\s*\p{Ll}/u.test(first.cells.join(""));
-  return standsApart && looksLikeTitle && mostOf(rest, (row) => filledCells(row) > 1);
+  const hasMeaning = (row: Row) => filledCells(row) > 1;
+  return (
+    looksLikeTitle &&
+    (standsApart
+      ? mostOf(rest, hasMeaning)
+      : TITLE_WORDS.test(first.cells.join("")) && rest.every(hasMeaning))
+  );
 }
 
 /** Finds the title and the header above a list's words. */

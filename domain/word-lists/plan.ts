@@ -60,7 +60,7 @@ function groupByNote(entries: ListEntry[], destination: Destination, shelves: Sh
     };
     const tooLong = lengthProblem("title", name.title) ?? lengthProblem("name", name.folderName);
     if (tooLong) {
-      skipped.push({ line, excerpt: excerptOf(word?.term ?? name.title), reason: tooLong });
+      skipped.push({ line, excerpt: excerptOf([word?.term ?? name.title]), reason: tooLong });
     } else if (word || note) {
       const group = groups.get(shelves.keyOf(name)) ?? { name, arrivals: new Map() };
       groups.set(shelves.keyOf(name), group);

@@ -34,7 +34,7 @@ export const TYPED_MARKS = new Map<string, RegExp>([
   [
     space,
     new RegExp(
-      String.raw`(?<=\S)(?:\s{2,}|\u3000)|(?<=[${HAN}${KANA}])\s(?=\p{L})|(?<=[a-zà-ÿ])\s(?=(?:[a-z]{1,4}\.\s?)?[${EAST_ASIAN}])`,
+      String.raw`(?<=\S)(?:\s{2,}|\u3000)|(?<=[${HAN}${KANA}])\s(?=\p{L})|(?<=[a-zà-ÿ\]/])\s(?=(?:[a-z]{1,4}\.\s?)?[${EAST_ASIAN}])`,
       "iu"
     ),
   ],

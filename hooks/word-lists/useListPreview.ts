@@ -9,6 +9,8 @@ import { workspace } from "@/store/workspace";
 import { useSettings } from "../useStore";
 import { useTask } from "../useTask";
 
+export type ListReader = ReturnType<typeof useListPreview>;
+
 /** The list being imported, from its paste or file through each change to its preview. */
 export function useListPreview(note: ImportChoices["note"]) {
   const settings = useSettings();

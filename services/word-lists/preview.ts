@@ -50,7 +50,7 @@ export async function previewList(
   const chosenLang = choices.note?.lang ?? choices.lang;
   const columns = choices.columns ?? guessColumns(table, { lang: chosenLang, nativeLang });
   const lang = chosenLang ?? guessLanguage(columns, studyLang);
-  const title = choices.title ?? cutText(cleanField("title", list.name), TEXT_LIMITS.title);
+  const title = cutText(cleanField("title", choices.title ?? list.name), TEXT_LIMITS.title);
   const destination: Destination = choices.note
     ? { noteId: choices.note.id, lang }
     : { title, lang };

@@ -85,6 +85,10 @@ describe("titles and headers", () => {
     "English\tSpanish\nsun\tsol\nsea\tmar",
     "단어,뜻\nsol,sun\nmar,sea",
     "1,sol,sun\n2,mar,sea",
+    "A1,sol,sun\nA2,mar,sea",
+    "Spanish vocabulary\nsol - sun\nmar - sea",
+    "Sky:\nsol - sun\nCoast:\nmar - sea",
+    "Word;Übersetzung\nsol;sun\nmar;sea",
   ])("finds the words of %j", (text) => {
     expect(pairsIn(text)).toEqual(["sol ⇒ sun", "mar ⇒ sea"]);
   });
@@ -94,6 +98,9 @@ describe("titles and headers", () => {
     "español,Spanish\nsol,sun",
     "sol,sun\nterm,definition",
     "question\nanswer",
+    "word1,meaning1\nword2,meaning2",
+    "Word 1\nWord 2",
+    "Madrid\nsol - sun",
     "estar\n\nser\tto be",
   ])("takes no word of %j for a heading", (text) => {
     expect(pairsIn(text)).toHaveLength(2);
@@ -123,6 +130,8 @@ describe("columns without a header", () => {
     ["学校 がっこう school\n猫 ねこ a cat", school],
     ["学校（がっこう）\tschool", school],
     ["银行,yínháng,bank\n你好,nǐ hǎo,hi", { term: "银行", reading: "yínháng", meaning: "bank" }],
+    ["sun [sʌn] n. 太阳", { term: "sun", reading: "[sʌn]", meaning: "n. 太阳" }],
+    ["你好 nǐ hǎo hello", { term: "你好", meaning: "nǐ hǎo hello" }],
     ["apple,りんご", { term: "apple", meaning: "りんご" }],
     ["元気[な],healthy", { term: "元気[な]", meaning: "healthy" }],
     ["勉強(する),to study", { term: "勉強(する)", meaning: "to study" }],
