@@ -19,6 +19,8 @@ export interface Preferences extends AccountSettings {
   interfaceLanguage: InterfaceLanguage | null;
   wordSort: WordSort;
   seenTips: TipName[];
+  /** Where a tutorial that was closed halfway resumes. */
+  tutorialCard: number;
 }
 
 function defaults(): Preferences {
@@ -32,6 +34,7 @@ function defaults(): Preferences {
     interfaceLanguage: null,
     wordSort: "added",
     seenTips: [],
+    tutorialCard: 0,
   };
 }
 
