@@ -56,3 +56,19 @@ export function selectedWords({ tokens, selected, lang, reader }: ScanReview): W
       scanned: { reading, sentence, source },
     }));
 }
+
+export type ScanStage = "reading" | "queued" | "overLimit" | "refused" | "empty" | "ready";
+
+/** Where a scan stands, as the learner is told it. */
+export function stageOf(state: ScanState, isOnline: boolean): ScanStage {
+  switch (state.kind) {
+    case "unread":
+      return isOnline ? "reading" : "queued";
+    case "delayed":
+      return "queued";
+    case "ready":
+      return state.review.tokens.length > 0 ? "ready" : "empty";
+    default:
+      return state.kind;
+  }
+}

@@ -5,6 +5,7 @@ import { createApi } from "@/services/api";
 import { deleteNotebookFile, openNotebookFile } from "@/services/device/notebook-file";
 import { SERVER_ADDRESS } from "@/services/device/server-address";
 import { hideToast } from "@/services/device/toast";
+import { deletePhotoStore, openPhotoStore } from "@/services/scan/photo-store";
 import { createWorkspace, INITIAL_WORKER_STATUS } from "@/services/workspace";
 
 import { activityChanged } from "./activity";
@@ -36,6 +37,7 @@ export function openAccount(accountId: string, newSession?: SignedIn): AppThunk 
       {
         notebook,
         api: createApi({ baseUrl: SERVER_ADDRESS, token }),
+        photos: openPhotoStore(accountId),
         clock: systemClock,
         isOnline: () => getState().activity.isOnline,
       },
@@ -76,6 +78,7 @@ export function closeAccount(localCopy: "keep" | "delete"): AppThunk {
     setWorkspace(null);
     if (localCopy === "delete" && accountId) {
       await deleteNotebookFile(accountId);
+      await deletePhotoStore(accountId);
     }
   };
 }

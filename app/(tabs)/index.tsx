@@ -9,6 +9,7 @@ import { SCAN_BUTTON_CLEARANCE, ScanButton } from "@/components/library/ScanButt
 import { SearchResults } from "@/components/library/SearchResults";
 import { SyncNotice } from "@/components/library/SyncNotice";
 import { useTabBarHeight } from "@/components/navigation/tabs";
+import { WaitingScans } from "@/components/scan/WaitingScans";
 import { showMenu } from "@/components/sheets/menu";
 import { IconButton } from "@/components/ui/IconButton";
 import { Unloaded } from "@/components/ui/Loading";
@@ -66,6 +67,7 @@ export default function LibraryScreen() {
           onChangeText={setQuery}
         />
         <SyncNotice />
+        {!isSearching && <WaitingScans />}
         {!library && <Unloaded view={view} />}
         {library && isSearching && <SearchResults library={library} query={query} />}
         {library && !isSearching && <LibraryContents library={library} />}

@@ -32,6 +32,8 @@ export function AppStack() {
             <Stack.Screen name="word/[id]" />
             <Stack.Screen name="deleted" />
             <Stack.Screen name="import" />
+            <Stack.Screen name="scan/index" />
+            <Stack.Screen name="scan/[id]" />
           </Stack.Protected>
           <Stack.Protected guard={phase === "signedOut" && tutorialDone}>
             <Stack.Screen name="sign-in" />
