@@ -3,7 +3,8 @@ import i18next from "i18next";
 import type { VerifyRequest } from "@/domain/account";
 import { firstSupported, INTERFACE_LANGUAGES } from "@/domain/languages";
 import type { AccountSettings } from "@/domain/records";
-import { requestCode, verifyCode } from "@/services/account/sign-in";
+import { takeVerifier } from "@/services/account/provider-visit";
+import { redeemTicket, requestCode, verifyCode } from "@/services/account/sign-in";
 
 import { openAccount } from "./account";
 import type { AppState, AppThunk } from "./store";
@@ -24,5 +25,22 @@ export function signInWithCode(awaited: AwaitedCode, code: string): AppThunk {
   return async (dispatch, getState) => {
     const session = await verifyCode({ ...awaited, code, settings: startingSettings(getState()) });
     await dispatch(openAccount(session.user.id, session));
+  };
+}
+
+/** Ends a visit to Google or Apple. Resolves with a code to wait for, if one must confirm it. */
+export function signInWithTicket(ticket: string): AppThunk<AwaitedCode | null> {
+  return async (dispatch, getState) => {
+    const verifier = await takeVerifier();
+    if (verifier === null) {
+      return null;
+    }
+    const answer = await redeemTicket({ ticket, verifier, settings: startingSettings(getState()) });
+    if ("confirmEmail" in answer) {
+      await sendCode(answer.confirmEmail);
+      return { email: answer.confirmEmail, link: answer.link };
+    }
+    await dispatch(openAccount(answer.user.id, answer));
+    return null;
   };
 }

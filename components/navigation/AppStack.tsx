@@ -32,6 +32,8 @@ export function AppStack() {
             <Stack.Screen name="word/[id]" />
             <Stack.Screen name="deleted" />
             <Stack.Screen name="import" />
+            <Stack.Screen name="practice/setup" />
+            <Stack.Screen name="practice/[id]" />
             <Stack.Screen name="scan/index" />
             <Stack.Screen name="scan/[id]" />
           </Stack.Protected>
@@ -39,6 +41,8 @@ export function AppStack() {
             <Stack.Screen name="sign-in" />
           </Stack.Protected>
           <Stack.Screen name="tutorial" options={{ gestureEnabled: false }} />
+          <Stack.Screen name="privacy" />
+          <Stack.Screen name="credits" />
         </Stack>
       </SheetHost>
       <Toasts />

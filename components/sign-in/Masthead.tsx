@@ -14,7 +14,7 @@ interface MastheadProps {
 
 export function Masthead({ title, message, compact }: MastheadProps) {
   return (
-    <View style={styles.masthead}>
+    <View style={[styles.masthead, !compact && styles.roomy]}>
       <Logo size={compact ? 56 : 88} />
       <Text role="heading" variant={compact ? "title" : "display"} centered>
         {title}
@@ -28,5 +28,6 @@ export function Masthead({ title, message, compact }: MastheadProps) {
 
 const styles = StyleSheet.create({
   masthead: { alignItems: "center", gap: SPACE.tiny, paddingTop: SPACE.wide },
+  roomy: { flexGrow: 1, justifyContent: "flex-end" },
   message: { alignSelf: "stretch", paddingHorizontal: SPACE.large },
 });

@@ -44,6 +44,8 @@ CREATE TABLE words (
 CREATE INDEX wordsByNote ON words (noteId, deletedAt, mistakeCount, updatedAt);
 CREATE INDEX wordsByIdentity ON words (identityKey) WHERE deletedAt IS NULL;
 CREATE INDEX wordsBySearchKey ON words (searchKey) WHERE deletedAt IS NULL;
+CREATE INDEX wordsWithoutMeaning ON words (noteId, mistakeCount, deletedAt, meaning)
+  WHERE deletedAt IS NULL AND meaning IS NULL;
 CREATE INDEX deletedWords ON words (deletedAt) WHERE deletedAt IS NOT NULL;
 CREATE INDEX unsentWords ON words (unsent) WHERE unsent > 0;
 CREATE INDEX waitingWords ON words (progress IS NULL, updatedAt DESC, createdAt, noteId)
