@@ -11,7 +11,7 @@ import { ApiError } from "./http/api-error";
 import { corsOptions, SECURITY_HEADERS } from "./http/browser-policy";
 import { sendError } from "./http/errors";
 import { healthRoutes } from "./http/health";
-import { loggerOptions } from "./http/logging";
+import { loggingOptions } from "./http/logging";
 import { CALLS_PER_ACCOUNT, RATE_LIMIT_DEFAULTS } from "./http/rate-limits";
 import { compileJoiRule } from "./http/validation";
 import { ocrRoutes } from "./ocr/routes";
@@ -33,7 +33,7 @@ async function signedInRoutes(server: FastifyInstance, parts: ServerParts) {
 /** The whole server, ready to listen. Closing it leaves its parts open. */
 export async function buildServer(parts: ServerParts): Promise<FastifyInstance> {
   const server = fastify({
-    logger: loggerOptions(parts.log),
+    ...loggingOptions(parts.log),
     trustProxy: parts.trustedProxies ?? false,
     frameworkErrors: sendError,
     // Time to upload the largest photo over a poor connection.

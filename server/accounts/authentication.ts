@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { User } from "@/domain/records";
 import { ApiError } from "@/server/http/api-error";
 import type { ServerParts } from "@/server/parts";
-import { resumeSession } from "./sessions";
+import { sessionResumer } from "./sessions";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -21,10 +21,11 @@ export function notSignedIn(): ApiError {
 
 /** Closes every route of `scope` to callers without a live session, before their body is read. */
 export function requireSignIn(scope: FastifyInstance, { database, clock }: ServerParts): void {
+  const resumeSession = sessionResumer(database);
   scope.decorateRequest("user");
   scope.addHook("onRequest", async (request) => {
     const token = bearerToken(request);
-    const user = token ? await resumeSession(database, token, clock.now()) : undefined;
+    const user = token ? await resumeSession(token, clock.now()) : undefined;
     if (!user) {
       throw notSignedIn();
     }

@@ -1,4 +1,4 @@
-import type { FastifyError, FastifyRequest, FastifyServerOptions } from "fastify";
+import { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from "fastify";
 
 export interface LogOptions {
   level: string;
@@ -20,6 +20,27 @@ function describeError(error: FastifyError) {
   return { type: error.name, code: error.code, message: "", stack: frames.join("\n") };
 }
 
-export function loggerOptions(log: LogOptions | undefined): FastifyServerOptions["logger"] {
-  return log ? { ...log, serializers: { req: describeRequest, err: describeError } } : false;
+/** One line for each request, in place of Fastify's two and of those that quote the address. */
+class RequestLog extends LogController {
+  override incomingRequest() {}
+
+  override requestCompleted(error: unknown, request: FastifyRequest, reply: FastifyReply) {
+    const line = { req: request, res: reply, responseTime: reply.elapsedTime };
+    reply.log.info(line, error ? "request_broken_off" : "request_answered");
+  }
+
+  override replyAlreadySent(_error: unknown, request: FastifyRequest) {
+    request.log.warn({ req: request }, "reply_already_sent");
+  }
+
+  override headersAlreadySent(error: unknown, request: FastifyRequest) {
+    this.replyAlreadySent(error, request);
+  }
+}
+
+export function loggingOptions(log: LogOptions | undefined) {
+  return {
+    logger: log ? { ...log, serializers: { req: describeRequest, err: describeError } } : false,
+    logController: new RequestLog(),
+  };
 }

@@ -56,3 +56,13 @@ test("a session lasts while it is used, and ends after a year without use", asyn
   expect((await used.get("/account")).status).toBe(200);
   expect((await idle.get("/account")).status).toBe(401);
 });
+
+test("requests that arrive together each get their own user", async () => {
+  const accounts = await Promise.all(Array.from({ length: 30 }, () => server.signIn()));
+  const callers = accounts.flatMap((account) => [apiCaller(server.url, "made-up"), account]);
+  const answers = await Promise.all(callers.map((caller) => caller.get<User>("/account")));
+
+  expect(answers.map(({ body }) => body.id)).toEqual(
+    accounts.flatMap(({ user }) => [undefined, user.id])
+  );
+});
