@@ -53,8 +53,15 @@ function advance(
 export function afterLookUp(word: Word, entry: DictionaryEntry | null): TrackedWord {
   const { certain, suggestion } = weighSenses(word, entry);
   const filled = fill(word, certain, "dictionary");
-  return emptyFields(filled).length === 0
-    ? advance(filled, "done", null)
+  if (emptyFields(filled).length === 0) {
+    return advance(filled, "done", null);
+  }
+  // A word that another device has looked up gets no new stamp, or two devices could go on
+  // outbidding each other's finished entries with unfinished ones.
+  const isRepeat =
+    word.enrichState === "enriching" && emptyFields(filled).length === emptyFields(word).length;
+  return isRepeat
+    ? { ...word, progress: { suggestion } }
     : advance(filled, "enriching", { suggestion });
 }
 
