@@ -34,9 +34,12 @@ export interface PullAnswer extends Changes {
   remaining: number;
 }
 
+export function allRecords(lists: RecordLists): SyncRecord[] {
+  return [...lists.folders, ...lists.notes, ...lists.words];
+}
+
 export function changedIds(changes: Changes): string[] {
-  const records = TABLE_NAMES.flatMap((table): SyncRecord[] => changes[table]);
-  return [...records.map(({ id }) => id), ...changes.purgedIds];
+  return [...allRecords(changes).map(({ id }) => id), ...changes.purgedIds];
 }
 
 export function parentIdOf(record: SyncRecord): string | null {

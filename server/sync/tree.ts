@@ -9,22 +9,22 @@ const PARENT_KINDS: Partial<Record<TableName, TableName>> = { words: "notes", no
 /** The few rows of an account that one request needs, so that its cost is not the account's size. */
 export function createTree(database: Database, userId: string) {
   const rows = new Map<string, Row>();
+  const askedIds = new Set<string | null>([null]);
 
   /** Fetches rows with their ancestors, and with the words that they were merged into. */
   async function load(ids: (string | null)[]): Promise<void> {
-    const missing = [...new Set(ids)].filter((id) => id !== null && !rows.has(id));
-    if (missing.length === 0) {
+    const wanted = [...new Set(ids)].filter((id) => !askedIds.has(id));
+    if (wanted.length === 0) {
       return;
     }
-    // As subqueries these stay index look-ups; as joins they may be planned as a scan of the account.
-    const byId = sql`FROM records WHERE user_id = ${userId} AND id = related.id LIMIT 1`;
+    wanted.forEach((id) => askedIds.add(id));
+    // With its LIMIT this stays one index look-up an id; a plain join may scan the whole account.
     const found = await sql<Row>`
-      WITH RECURSIVE related (id) AS (
-        SELECT unnest(${missing}::uuid[])
-        UNION SELECT (SELECT coalesce(merged_into, parent_id) ${byId}) FROM related
-      )
-      SELECT found.* FROM related, LATERAL (SELECT * ${byId}) AS found`.execute(database);
-    found.rows.filter(({ id }) => !rows.has(id)).forEach((row) => rows.set(row.id, row));
+      SELECT found.* FROM unnest(${wanted}::uuid[]) AS wanted,
+      LATERAL (SELECT * FROM records WHERE user_id = ${userId} AND id = wanted LIMIT 1) AS found
+    `.execute(database);
+    found.rows.forEach((row) => rows.set(row.id, row));
+    await load(found.rows.map((row) => row.merged_into ?? row.parent_id));
   }
 
   /** The row that pushes to `id` apply to. */
