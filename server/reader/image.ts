@@ -5,6 +5,8 @@ import { ApiError } from "@/server/http/api-error";
 /** Enough for the small print of a full page. A long screenshot gets the same area. */
 const MOST_PIXELS = 2560 * 1920;
 const LONGEST_SIDE = 6000;
+/** JPEG, PNG, WebP, GIF and AVIF. Given an SVG, sharp would parse all of it to report its size. */
+const PHOTO_SIGNATURE = /^(?:\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP|GIF8|.{4}ftypavif)/s;
 
 // Each upload is seen once, and none is to stay in memory.
 sharp.cache(false);
@@ -36,17 +38,18 @@ export async function prepareImage(bytes: Uint8Array): Promise<Buffer> {
 }
 
 async function readHeader(bytes: Uint8Array): Promise<Metadata> {
-  let header: Metadata;
+  if (!PHOTO_SIGNATURE.test(String.fromCharCode(...bytes.subarray(0, 12)))) {
+    throw new ApiError(
+      415,
+      "not_an_image",
+      "This file cannot be scanned. Send a JPEG, PNG or WebP image."
+    );
+  }
   try {
-    header = await sharp(bytes, { failOn: "error", limitInputPixels: false }).metadata();
-  } catch (error) {
-    throw String(error).includes("corrupt header") ? damaged() : notAnImage();
+    return await sharp(bytes, { failOn: "error", limitInputPixels: false }).metadata();
+  } catch {
+    throw damaged();
   }
-  // sharp reads a HEIC file's header, but has no decoder for its pixels.
-  if (header.format === "svg" || header.compression === "hevc") {
-    throw notAnImage();
-  }
-  return header;
 }
 
 /** White lettering on a transparent ground would vanish on white. */
@@ -58,14 +61,6 @@ async function isPaleOnClear(image: Sharp): Promise<boolean> {
     .raw()
     .toBuffer();
   return onWhite.every((shade) => shade > 215);
-}
-
-function notAnImage(): ApiError {
-  return new ApiError(
-    415,
-    "not_an_image",
-    "This file cannot be scanned. Send a JPEG, PNG or WebP image."
-  );
 }
 
 function damaged(): ApiError {

@@ -1,7 +1,7 @@
 import type { ScanLanguage, ScanResult } from "@/domain/scan";
 import { ApiError } from "@/server/http/api-error";
-import { tokenise } from "@/server/tokens/tokenise";
 import type { PageRequest, PageText } from "./messages";
+import { tokensOfPage } from "./misreadings";
 import { startReaderProcess, type ReaderProcess } from "./reader-process";
 
 const RETRY_AFTER_SECONDS = 15;
@@ -57,8 +57,9 @@ export function createPrintReader({
       pagesInHand++;
       const turn = queue.then(() => readNow({ image, lang })).finally(() => pagesInHand--);
       queue = turn.catch(() => undefined);
-      const { text, ...page } = await turn;
-      return { ...page, tokens: await tokenise(text, page.lang), reader: "print" };
+      const page = await turn;
+      const tokens = await tokensOfPage(page);
+      return { lang: page.lang, tokens, reader: "print", hardToRead: page.hardToRead };
     },
     async close() {
       isClosed = true;

@@ -15,7 +15,7 @@ export interface ReaderProcess {
  */
 export function startReaderProcess(): ReaderProcess {
   const child = fork(require.resolve("./worker/main"), {
-    execArgv: ["--import", "tsx"],
+    execArgv: ["--require", require.resolve("tsx/cjs")],
     serialization: "advanced",
     stdio: ["ignore", "ignore", "inherit", "ipc"],
   });

@@ -15,7 +15,7 @@ export async function chineseWords(sentence: string): Promise<Occurrence[]> {
   const segments = locate(await segmentChinese(sentence)).filter(isWord);
   const words = await Promise.all(
     segments.map(async ({ text, tag, index }) =>
-      (await asDictionaryWords(text, NAME.test(tag))).map((word) => ({ ...word, sentence, index }))
+      (await divide(text, tag)).map((word) => ({ ...word, sentence, index }))
     )
   );
   return words.flat().filter(isWord);
@@ -26,15 +26,25 @@ function isWord({ text }: Word): boolean {
 }
 
 /** jieba also gives phrases that no dictionary lists (今天天气), so those are divided further. */
-async function asDictionaryWords(segment: string, isName: boolean): Promise<Word[]> {
+async function divide(segment: string, tag: string): Promise<Word[]> {
+  const words = await dictionaryWords(segment);
+  // It takes many a phrase for a name, but a real one seldom starts with a longer word.
+  const isName = NAME.test(tag) && words.length > 1 && words[0]?.text.length === 1;
+  return isName ? [await find(segment)] : words;
+}
+
+async function dictionaryWords(segment: string): Promise<Word[]> {
   const characters = Array.from(segment).slice(0, LONGEST_WORD);
   for (let length = characters.length; length > 0; length--) {
-    const text = characters.slice(0, length).join("");
-    const entry = await lookUp(text, "zh", "en");
-    if (entry?.meaning || isName || length === 1) {
-      const rest = await asDictionaryWords(segment.slice(text.length), false);
-      return [{ text, reading: entry?.reading ?? undefined }, ...rest];
+    const word = await find(characters.slice(0, length).join(""));
+    if (word.isListed || length === 1) {
+      return [word, ...(await dictionaryWords(segment.slice(word.text.length)))];
     }
   }
   return [];
+}
+
+async function find(text: string): Promise<Word & { isListed: boolean }> {
+  const entry = await lookUp(text, "zh", "en");
+  return { text, reading: entry?.reading ?? undefined, isListed: Boolean(entry?.meaning) };
 }

@@ -2,6 +2,7 @@ import { usesLatinScript, type StudyLanguage } from "@/domain/languages";
 import { cleanText } from "@/domain/text";
 import { isOrdinaryWord } from "@/server/dictionary/look-up";
 import { withoutFurigana } from "./furigana";
+import { replaceEach } from "./replace-each";
 
 // Ligatures, radicals that look like kanji, wide letters and narrow kana. NFKC on the whole text
 // would also turn Chinese and Japanese punctuation into ASCII.
@@ -29,13 +30,10 @@ function joinLines(text: string): string {
   return text.replace(/\n+/g, (breaks) => (breaks.length > 1 ? "\n" : " "));
 }
 
-async function mendDividedWords(text: string, lang: "en" | "es"): Promise<string> {
-  const mended = await Promise.all(
-    Array.from(text.matchAll(DIVIDED_WORD), async ([, head = "", tail = ""]) =>
-      (await isCompound(head, tail, lang)) ? `${head}-${tail}` : head + tail
-    )
+function mendDividedWords(text: string, lang: "en" | "es"): Promise<string> {
+  return replaceEach(text, DIVIDED_WORD, async ([, head = "", tail = ""]) =>
+    (await isCompound(head, tail, lang)) ? `${head}-${tail}` : head + tail
   );
-  return text.replace(DIVIDED_WORD, () => mended.shift() ?? "");
 }
 
 async function isCompound(head: string, tail: string, lang: "en" | "es"): Promise<boolean> {
@@ -45,6 +43,7 @@ async function isCompound(head: string, tail: string, lang: "en" | "es"): Promis
   return (
     Math.min(head.length, tail.length) >= SHORTEST_COMPOUND_PART[lang] &&
     !(await isOrdinaryWord(head + tail, lang)) &&
-    isOrdinaryWord(`${head}-${tail}`, lang)
+    (await isOrdinaryWord(head, lang)) &&
+    isOrdinaryWord(tail, lang)
   );
 }

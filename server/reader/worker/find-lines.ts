@@ -11,8 +11,8 @@ import {
   type TextLine,
 } from "./geometry";
 
-const USUAL_SIDE = 960;
-const FINE_SIDE = 1600;
+const USUAL_PIXELS = 960 * 720;
+const MOST_PIXELS = 1600 * 1200;
 /** The line heights in pixels that suit the detector: it loses thinner lines and clips thicker. */
 const CLEAR_LINE = { thinnest: 13, best: 24, thickest: 45 };
 const THINNEST_LEGIBLE_LINE = 5;
@@ -22,9 +22,9 @@ const END_MARGIN = 0.3;
 /** The page's lines of print: those that run its main way, then any that run across it. */
 export async function findLines(detector: DetectionService, image: Buffer): Promise<TextLine[][]> {
   const { width, height } = await sharp(image).metadata();
-  const longSide = Math.max(width, height);
 
-  async function findAt(side: number) {
+  async function findAt(scale: number) {
+    const side = Math.ceil(Math.max(width, height) * scale);
     const { data, info } = await sharp(image)
       .resize(side, side, { fit: "inside" })
       .raw()
@@ -42,16 +42,17 @@ export async function findLines(detector: DetectionService, image: Buffer): Prom
     );
   }
 
-  const side = Math.min(USUAL_SIDE, longSide);
-  const groups = await findAt(side);
-  const lineHeight = (median(groups.flat().map(({ thickness }) => thickness)) * side) / longSide;
+  const scale = Math.min(1, Math.sqrt(USUAL_PIXELS / (width * height)));
+  const groups = await findAt(scale);
+  const lineHeight = usualThickness(groups.flat()) * scale;
   if (lineHeight < CLEAR_LINE.thinnest) {
-    return findAt(Math.min(FINE_SIDE, side * 2));
+    return findAt(Math.min(2, Math.sqrt(MOST_PIXELS / (width * height))));
   }
-  if (lineHeight > CLEAR_LINE.thickest) {
-    return findAt(Math.round((side * CLEAR_LINE.best) / lineHeight));
-  }
-  return groups;
+  return lineHeight > CLEAR_LINE.thickest ? findAt((scale * CLEAR_LINE.best) / lineHeight) : groups;
+}
+
+function usualThickness(lines: TextLine[]): number {
+  return median(lines.map(({ thickness }) => thickness));
 }
 
 function traceLines(outlines: Point[][]): TextLine[][] {
@@ -67,8 +68,11 @@ function traceLines(outlines: Point[][]): TextLine[][] {
       along.push(line);
     }
   }
+  const usual = usualThickness(along);
+  const isSpeck = (line: TextLine) =>
+    line.thickness < THINNEST_LEGIBLE_LINE || lineLength(line) < usual;
   return [along, across]
-    .map((lines) => lines.filter(({ thickness }) => thickness >= THINNEST_LEGIBLE_LINE))
+    .map((lines) => lines.filter((line) => !isSpeck(line)))
     .filter((lines) => lines.length > 0);
 }
 

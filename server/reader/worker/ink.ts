@@ -2,6 +2,7 @@ import { sum } from "./geometry";
 import { blend, LINE_HEIGHT, type GreyImage } from "./strip";
 
 const WHITE = 255;
+const PALEST_INK = 150;
 const PATCH_WIDTH = LINE_HEIGHT;
 
 /** Makes a strip black on white: no shadow, no dark mode, nothing of the lines above and below. */
@@ -9,7 +10,7 @@ export function isolateInk(strip: GreyImage): GreyImage {
   const darkOnLight = isLightOnDark(strip)
     ? { ...strip, pixels: strip.pixels.map((shade) => WHITE - shade) }
     : strip;
-  return trimToLine(evenOutLight(darkOnLight));
+  return trimToLine(withoutRules(evenOutLight(darkOnLight)));
 }
 
 /** The sorted shades of each stretch of the strip, short enough to be evenly lit. */
@@ -55,11 +56,29 @@ function evenOutLight(strip: GreyImage): GreyImage {
   };
 }
 
+/** Erases strokes taller than any letter: the frame of a sign, the rules of a table. */
+function withoutRules({ pixels, width, height }: GreyImage): GreyImage {
+  const rows = Array.from({ length: height }, (_, row) => row * width);
+  const isRule = Array.from({ length: width }, (_, column) =>
+    rows.every((row) => (pixels[row + column] ?? WHITE) < PALEST_INK)
+  );
+  // A rule seldom stands exactly square to the line, so its fringes go too.
+  const isErased = isRule.map((_, column) =>
+    isRule.slice(Math.max(0, column - 3), column + 4).includes(true)
+  );
+  return {
+    pixels: pixels.map((shade, index) => (isErased[index % width] ? WHITE : shade)),
+    width,
+    height,
+  };
+}
+
 /** Cuts along the emptiest row near each edge of the line, which also parts furigana from it. */
 function trimToLine({ pixels, width, height }: GreyImage): GreyImage {
   function inkShare(row: number): number {
     return (
-      pixels.subarray(row * width, (row + 1) * width).filter((shade) => shade < 150).length / width
+      pixels.subarray(row * width, (row + 1) * width).filter((shade) => shade < PALEST_INK).length /
+      width
     );
   }
 

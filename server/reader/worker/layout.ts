@@ -15,7 +15,7 @@ export function compose(readings: LineReading[]): string {
   return rows
     .map((row, index) => {
       const next = rows[index + 1];
-      return `${texts.get(row.line)}${next ? endingOf(row, next, usualStep) : PARAGRAPH}`;
+      return `${texts.get(row.line)}${next ? endingOf([rows[index - 1] ?? row, row, next], usualStep) : PARAGRAPH}`;
     })
     .join("");
 }
@@ -44,7 +44,7 @@ function splitAtWidestGap(rows: Row[], extent: (row: Row) => [number, number]): 
   return widest.index > 0 ? [sorted.slice(0, widest.index), sorted.slice(widest.index)] : null;
 }
 
-function endingOf(row: Row, next: Row, usualStep: number): string {
+function endingOf([previous, row, next]: [Row, Row, Row], usualStep: number): string {
   const gap = gapBetween(row, next);
   if (gap !== null) {
     return gap < 2 ? SPACE : PARAGRAPH;
@@ -52,7 +52,9 @@ function endingOf(row: Row, next: Row, usualStep: number): string {
   const width = row.end.x - row.start.x;
   const step = next.middle - row.middle;
   const isNewColumn = step < 0;
-  const shortfall = isNewColumn ? next.end.x - next.start.x - width : next.end.x - row.end.x;
+  const isUnderPrevious = Math.abs(row.middle - previous.middle - usualStep) < usualStep / 4;
+  const margin = Math.max(next.end.x, isUnderPrevious ? previous.end.x : -Infinity);
+  const shortfall = isNewColumn ? next.end.x - next.start.x - width : margin - row.end.x;
   const isFullLine = width > 7 * row.height && shortfall < 5 * row.height;
   const isClose = step < Math.min(1.5 * usualStep, 3 * row.height);
   const isSameSize = Math.max(row.height, next.height) < 1.6 * Math.min(row.height, next.height);

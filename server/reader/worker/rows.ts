@@ -36,9 +36,12 @@ function toRow(line: TextLine, path: Point[]): Row {
 /** The gap between a row and one that carries it on, in line heights, or null if it does not. */
 export function gapBetween(row: Row, next: Row): number | null {
   const height = Math.min(row.height, next.height);
-  const isLevel = Math.abs(next.start.y - row.end.y) < height / 2;
-  const gap = (next.start.x - row.end.x) / height;
-  return isLevel && gap > -2 && next.end.x > row.end.x ? gap : null;
+  const [level = row.end.y] = crossings(row.path, next.start.x);
+  const carriesOn =
+    next.start.x > row.start.x &&
+    next.end.x > row.end.x &&
+    Math.abs(next.start.y - level) < height / 2;
+  return carriesOn ? (next.start.x - row.end.x) / height : null;
 }
 
 /** The detector may split a line at a wide space, with a bit of a letter in both halves. */
