@@ -21,6 +21,8 @@ export interface Preferences extends AccountSettings {
   seenTips: TipName[];
   /** Where a tutorial that was closed halfway resumes. */
   tutorialCard: number;
+  /** The words chosen on its first card, or null before any is tapped. */
+  tutorialTerms: string[] | null;
 }
 
 function defaults(): Preferences {
@@ -35,6 +37,7 @@ function defaults(): Preferences {
     wordSort: "added",
     seenTips: [],
     tutorialCard: 0,
+    tutorialTerms: null,
   };
 }
 

@@ -31,6 +31,8 @@ interface ScreenProps {
   actions?: ReactNode;
   /** Lifts the foot of the screen above the keyboard. A `ScreenScroll` minds its own fields. */
   avoidsKeyboard?: boolean;
+  /** Makes room for two columns. */
+  wide?: boolean;
   children: ReactNode;
 }
 
@@ -41,6 +43,7 @@ export function Screen({
   leading,
   actions,
   avoidsKeyboard,
+  wide,
   children,
 }: ScreenProps) {
   const { t } = useTranslation();
@@ -55,7 +58,7 @@ export function Screen({
 
   return (
     <View style={[styles.fill, safeArea, { backgroundColor: theme.page }]}>
-      <View role="main" style={styles.column}>
+      <View role="main" style={[styles.column, wide && styles.wide]}>
         {title !== undefined && (
           <View style={[styles.header, tab && styles.tabHeader]}>
             {!tab &&
@@ -94,6 +97,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
+  wide: { maxWidth: 2 * COLUMN_WIDTH },
   header: {
     minHeight: 62,
     flexDirection: "row",
