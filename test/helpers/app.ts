@@ -1,12 +1,25 @@
 import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
+
+import { firstSupported, INTERFACE_LANGUAGES } from "@/domain/languages";
+import { RESOURCES } from "@/locales";
+
 import { newEmail, type TestServer } from "./server";
+
+/** The app's texts in the language that the page shows. */
+export async function wordingOf(page: Page) {
+  await expect(page.getByRole("heading").first()).toBeVisible();
+  const tag = await page.evaluate(() => document.documentElement.lang);
+  const { translation } = RESOURCES[firstSupported([tag], INTERFACE_LANGUAGES)];
+  return { ...RESOURCES.en.translation, ...translation };
+}
 
 /** Opens the app on the Sign-in screen, past the tutorial if that shows. */
 export async function openSignIn(page: Page): Promise<void> {
-  const skip = page.getByRole("button", { name: "Skip", exact: true });
-  const address = page.getByRole("textbox", { name: "E-mail address" });
   await page.goto("/");
+  const wording = await wordingOf(page);
+  const skip = page.getByRole("button", { name: wording.tutorial.skip, exact: true });
+  const address = page.getByRole("textbox", { name: wording.signIn.email });
   await expect(skip.or(address)).toBeVisible();
   if (await skip.isVisible()) {
     await skip.click();
@@ -14,16 +27,28 @@ export async function openSignIn(page: Page): Promise<void> {
   await expect(address).toBeVisible();
 }
 
+/** Asks for a code on the Sign-in screen, and gives the field to type it in. */
+export async function askForCode(page: Page, email: string) {
+  const wording = (await wordingOf(page)).signIn;
+  const field = page.getByRole("textbox", { name: wording.code });
+  await page.getByRole("textbox", { name: wording.email }).fill(email);
+  await page.getByRole("button", { name: wording.getCode }).click();
+  await expect(field).toBeVisible();
+  return field;
+}
+
 /** Signs in as a learner does, with the code from the real mail, and ends in the Library. */
 export async function signIn(page: Page, server: TestServer, email = newEmail()): Promise<string> {
   await openSignIn(page);
-  await page.getByRole("textbox", { name: "E-mail address" }).fill(email);
-  await page.getByRole("button", { name: "Get a code" }).click();
-  const code = page.getByRole("textbox", { name: "Six-digit code" });
-  await expect(code).toBeVisible();
-  await code.fill(server.mailbox.codeFor(email) ?? "");
-  await expect(page.getByRole("heading", { name: "Library", exact: true })).toBeVisible();
+  const { tabs } = await wordingOf(page);
+  const field = await askForCode(page, email);
+  await field.fill(server.mailbox.codeFor(email) ?? "");
+  await expect(page.getByRole("heading", { name: tabs.library, exact: true })).toBeVisible();
   return email;
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole("tab", { name }).click();
 }
 
 /** Text that is still fading in would count as too faint. */
