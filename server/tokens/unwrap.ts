@@ -43,7 +43,7 @@ async function isCompound(head: string, tail: string, lang: "en" | "es"): Promis
   return (
     Math.min(head.length, tail.length) >= SHORTEST_COMPOUND_PART[lang] &&
     !(await isOrdinaryWord(head + tail, lang)) &&
-    (await isOrdinaryWord(head, lang)) &&
+    (await isOrdinaryWord(head.slice(head.lastIndexOf("-") + 1), lang)) &&
     isOrdinaryWord(tail, lang)
   );
 }
