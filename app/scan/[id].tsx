@@ -26,7 +26,10 @@ export default function ReviewScreen() {
       title={t("scan.review")}
       subtitle={
         review &&
-        joinFacts(t(`languages.${review.lang}`), t("scan.found", { count: review.tokens.length }))
+        joinFacts(
+          t(`languages.${review.lang}`),
+          t("scan.found", { count: review.tokens.length + review.dropped })
+        )
       }
       actions={
         <IconButton

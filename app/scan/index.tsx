@@ -55,7 +55,7 @@ export default function CaptureScreen() {
       </View>
       <CaptureTray
         lang={lang}
-        canShoot={status === "ready"}
+        camera={status}
         busy={isBusy}
         onGallery={chooseFromGallery}
         onShutter={() => capture(takePhoto)}

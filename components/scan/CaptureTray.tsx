@@ -7,16 +7,18 @@ import type { ScanLanguage } from "@/domain/scan";
 import { useTheme } from "@/hooks/useTheme";
 
 import { choose } from "../sheets/menu";
+import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { Tray } from "../ui/Tray";
+import { isCameraProblem, type CameraStatus } from "./camera";
 
 const SCAN_LANGUAGES = ["auto", ...STUDY_LANGUAGES] as const;
 
 interface CaptureTrayProps {
   lang: ScanLanguage;
-  canShoot: boolean;
+  camera: CameraStatus;
   busy: boolean;
   onGallery: () => unknown;
   onShutter: () => unknown;
@@ -25,7 +27,7 @@ interface CaptureTrayProps {
 
 export function CaptureTray({
   lang,
-  canShoot,
+  camera,
   busy,
   onGallery,
   onShutter,
@@ -43,25 +45,37 @@ export function CaptureTray({
 
   return (
     <Tray>
-      <Touchable disabled={busy} onPress={onGallery} style={sideStyle}>
-        <Icon name="image" />
-        <Text variant="caption" tone="muted" centered>
-          {t("scan.gallery")}
-        </Text>
-      </Touchable>
-      <Touchable
-        aria-label={t("scan.takePhoto")}
-        aria-busy={busy}
-        disabled={!canShoot}
-        onPress={onShutter}
-        style={[styles.shutter, { backgroundColor: theme.accent }]}
-      >
-        {busy ? (
-          <ActivityIndicator aria-hidden color={theme.onAccent} />
-        ) : (
-          <Icon name="camera" tone="onAccent" size={30} />
-        )}
-      </Touchable>
+      {isCameraProblem(camera) ? (
+        <Button
+          icon="image"
+          label={t("scan.gallery")}
+          busy={busy}
+          onPress={onGallery}
+          style={styles.side}
+        />
+      ) : (
+        <>
+          <Touchable disabled={busy} onPress={onGallery} style={sideStyle}>
+            <Icon name="image" />
+            <Text variant="caption" tone="muted" centered>
+              {t("scan.gallery")}
+            </Text>
+          </Touchable>
+          <Touchable
+            aria-label={t("scan.takePhoto")}
+            aria-busy={busy}
+            disabled={camera !== "ready"}
+            onPress={onShutter}
+            style={[styles.shutter, { backgroundColor: theme.accent }]}
+          >
+            {busy ? (
+              <ActivityIndicator aria-hidden color={theme.onAccent} />
+            ) : (
+              <Icon name="camera" tone="onAccent" size={30} />
+            )}
+          </Touchable>
+        </>
+      )}
       <Touchable onPress={chooseLanguage} style={sideStyle}>
         <Text variant="button" centered>
           {nameOf(lang)}

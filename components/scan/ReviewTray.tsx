@@ -21,6 +21,7 @@ export function ReviewTray({ scan, review }: { scan: Scan; review: ScanReview })
   const { t } = useTranslation();
   const note = useTargetNote(scan.noteId);
   const isFirstNote = useLibraryQuery().data?.notes.length === 0;
+  const invitation = t(isFirstNote ? "library.newNote" : "placing.chooseNote");
   const { lang, selected } = review;
 
   async function chooseNote() {
@@ -49,8 +50,9 @@ export function ReviewTray({ scan, review }: { scan: Scan; review: ScanReview })
     <Tray stacked>
       <Row
         icon="note"
-        title={note?.title ?? t(isFirstNote ? "library.newNote" : "placing.chooseNote")}
-        value={note ? t("scan.changeNote") : ""}
+        title={note ? t("scan.into", { title: note.title }) : invitation}
+        titleLines={1}
+        value=""
         onPress={chooseNote}
       />
       <Button

@@ -25,7 +25,7 @@ export function ScanPhoto({ scanId }: { scanId: string }) {
           style={styles.target}
         >
           <Image
-            alt=""
+            accessibilityLabel={t("scan.photo")}
             source={uri}
             // A cached copy would outlive the scan.
             cachePolicy="none"

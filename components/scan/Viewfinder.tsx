@@ -10,7 +10,7 @@ import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { EmptyState } from "../ui/EmptyState";
 import { Loading } from "../ui/Loading";
-import type { CameraStatus, PageCameraProps } from "./camera";
+import { isCameraProblem, type CameraStatus, type PageCameraProps } from "./camera";
 import { PageCamera } from "./PageCamera";
 
 /** The camera's preview, or why there is none and what to do about it. */
@@ -28,7 +28,7 @@ export function Viewfinder({ ref, status, onStatus }: PageCameraProps & { status
     <Card style={[styles.frame, status === "ready" && styles.live]}>
       <PageCamera key={attempt} ref={ref} onStatus={onStatus} />
       {status === "starting" && <Loading message={t("scan.camera.starting")} />}
-      {status !== "starting" && status !== "ready" && (
+      {isCameraProblem(status) && (
         <ScrollView style={{ backgroundColor: theme.card }} contentContainerStyle={styles.problem}>
           <EmptyState
             icon="camera"

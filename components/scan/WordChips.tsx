@@ -1,9 +1,10 @@
+import type { ComponentType } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/layout";
 import type { StudyLanguage } from "@/domain/languages";
 
-import { Chip } from "../ui/Chip";
+import { Chip, type ChipProps } from "../ui/Chip";
 
 interface WordChipsProps {
   /** Names the group for screen readers. */
@@ -12,10 +13,18 @@ interface WordChipsProps {
   lang: StudyLanguage;
   selected: readonly string[];
   onChange: (selected: string[]) => void;
+  ChipComponent?: ComponentType<ChipProps>;
 }
 
 /** The distinct words of a page, each a check box. */
-export function WordChips({ label, words, lang, selected, onChange }: WordChipsProps) {
+export function WordChips({
+  label,
+  words,
+  lang,
+  selected,
+  onChange,
+  ChipComponent = Chip,
+}: WordChipsProps) {
   const chosen = new Set(selected);
 
   function toggle(word: string) {
@@ -25,7 +34,7 @@ export function WordChips({ label, words, lang, selected, onChange }: WordChipsP
   return (
     <View role="group" aria-label={label} style={styles.chips}>
       {words.map((word) => (
-        <Chip
+        <ChipComponent
           key={word}
           role="checkbox"
           aria-checked={chosen.has(word)}

@@ -9,6 +9,10 @@ export type CameraStatus =
   | "blockedInBrowser"
   | "unavailable";
 
+export function isCameraProblem(status: CameraStatus) {
+  return status !== "starting" && status !== "ready";
+}
+
 export interface CameraHandle {
   /** Answers with the address of a temporary image. */
   takePhoto: () => Promise<string | undefined>;

@@ -15,6 +15,7 @@ export interface RowProps extends Omit<TouchableProps, "children" | "style"> {
   /** The title's language, when it is a term or a language's own name. */
   lang?: string;
   strong?: boolean;
+  titleLines?: number;
   tone?: ColorName;
   detail?: ReactNode;
   icon?: IconName;
@@ -30,6 +31,7 @@ export function Row({
   title,
   lang,
   strong,
+  titleLines,
   tone,
   detail,
   icon,
@@ -42,7 +44,12 @@ export function Row({
     <>
       {icon && <Icon name={icon} tone={tone ?? "accent"} />}
       <View style={styles.texts}>
-        <Text variant={strong ? "strong" : "body"} tone={tone} lang={lang}>
+        <Text
+          variant={strong ? "strong" : "body"}
+          tone={tone}
+          lang={lang}
+          numberOfLines={titleLines}
+        >
           {title}
         </Text>
         {Boolean(detail) && (

@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
@@ -25,7 +26,8 @@ export function openPhotoStore(userId: string): PhotoStore {
   const fileOf = (id: string) => new File(folder, `${id}.jpg`);
 
   return {
-    async keep(id, uri) {
+    async keep(uri) {
+      const id = randomUUID();
       const jpeg = await toJpeg(uri);
       folder.create({ intermediates: true, idempotent: true });
       await jpeg.move(fileOf(id));
@@ -33,6 +35,7 @@ export function openPhotoStore(userId: string): PhotoStore {
       if (uri.startsWith(Paths.cache.uri)) {
         new File(uri).delete();
       }
+      return id;
     },
     uriOf: async (id) => (fileOf(id).exists ? fileOf(id).uri : null),
     async formPartOf(id) {

@@ -1,3 +1,5 @@
+import { randomUUID } from "expo-crypto";
+
 import { JPEG_QUALITY, PhotoError, uploadSize, type PhotoStore } from "./photo";
 
 function cacheNameOf(userId: string): string {
@@ -33,9 +35,11 @@ export function openPhotoStore(userId: string): PhotoStore {
   }
 
   return {
-    async keep(id, uri) {
+    async keep(uri) {
+      const id = randomUUID();
       const jpeg = await toJpeg(uri).finally(() => URL.revokeObjectURL(uri));
       await (await openCache()).put(`/${id}`, new Response(jpeg));
+      return id;
     },
     async uriOf(id) {
       const photo = await read(id);

@@ -10,8 +10,11 @@ interface Size {
 
 /** The photos of one account's scans, by scan id. They outlast a restart. */
 export interface PhotoStore {
-  /** Takes over a temporary image, keeping it as an upright JPEG of upload size without metadata. */
-  keep: (id: string, uri: string) => Promise<void>;
+  /**
+   * Takes over a temporary image, keeping it as an upright JPEG of upload size without metadata.
+   * Answers with its new id.
+   */
+  keep: (uri: string) => Promise<string>;
   /** An address that an image view can show. */
   uriOf: (id: string) => Promise<string | null>;
   /** The photo in the shape that this platform's FormData takes. */

@@ -70,8 +70,7 @@ export function createScanner(parts: WorkerParts, photos: PhotoStore): Scanner {
     photoUri: photos.uriOf,
     async add(uri, target) {
       await tidied;
-      const id = await notebook.write(async ({ newId }) => newId());
-      await photos.keep(id, uri);
+      const id = await photos.keep(uri);
       await notebook.write((transaction) => createScan(transaction, { id, ...target }));
       void loop.wake();
       return id;

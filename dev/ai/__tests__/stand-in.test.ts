@@ -27,6 +27,9 @@ function isComplete({ reading, partOfSpeech, meaning, examples }: EnrichedItem) 
   return reading && isPartOfSpeech(partOfSpeech ?? "") && meaning && examples.length === 2;
 }
 
+// The first page of each language waits for its reader and dictionary to load.
+jest.setTimeout(180_000);
+
 let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer({ models: [createStandInAi()] });

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { readScans, setScanSelection } from "@/database/scans";
 import { DAY, MINUTE, SECOND } from "@/domain/clock";
 import { LIMITS } from "@/domain/limits";
@@ -37,7 +39,11 @@ async function createDevice() {
   const files = new Map<string, Blob>();
   const network = { isUp: true };
   const photos: PhotoStore = {
-    keep: async (id, uri) => void files.set(id, await (await fetch(uri)).blob()),
+    async keep(uri) {
+      const id = randomUUID();
+      files.set(id, await (await fetch(uri)).blob());
+      return id;
+    },
     uriOf: async () => null,
     formPartOf: async (id) => files.get(id) ?? null,
     ids: async () => [...files.keys()],
