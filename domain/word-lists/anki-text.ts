@@ -74,6 +74,8 @@ const SOUND = /\[sound:[^[\]]*\]/g;
 const CLOZE = /\{\{c\d+::([^{}]*)\}\}/g;
 const BLOCK_TAG = /^(?:div|p|li|tr|hr|h\d)$/;
 const UNSEEN_TAG = /^(?:style|script|rp)$/;
+// Parsing slows with the square of the nesting. A field with more tags is left as it is: too long.
+const MOST_TAGS = 2_000;
 
 function htmlToText(html: string): string {
   const lines: string[] = [];
@@ -104,5 +106,7 @@ export function plainField(field: string, isHtml: boolean): string {
   const shown = field
     .replace(SOUND, "")
     .replace(CLOZE, (_, answerAndHint: string) => answerAndHint.split("::")[0] ?? "");
-  return isHtml && /[<&]/.test(shown) ? htmlToText(shown) : shown;
+  const needsParsing =
+    isHtml && /[<&]/.test(shown) && shown.split("<", MOST_TAGS).length < MOST_TAGS;
+  return needsParsing ? htmlToText(shown) : shown;
 }

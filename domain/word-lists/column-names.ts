@@ -26,7 +26,7 @@ const ROLE_NAMES = {
 };
 
 export type ColumnRole = keyof typeof ROLE_NAMES | "ignored";
-export const COLUMN_ROLES = [...Object.keys(ROLE_NAMES), "ignored"] as ColumnRole[];
+export const COLUMN_ROLES = ["ignored", ...Object.keys(ROLE_NAMES)] as ColumnRole[];
 
 const OTHER_LANGUAGE_NAMES: Record<MeaningLanguage, string> = {
   en: "en inglés 英语 英文 英語 영어",

@@ -45,7 +45,7 @@ const HIGHLIGHT_MARK = /(?:^|\s)marked(?:\s|$)|^(?:yes|y|true|1|x|s[ií]|是|は
 export function excerptOf(cells: string[]): string {
   const text = cells.filter(hasText).join(" · ").trim();
   const excerpt = cutText(text.slice(0, EXCERPT_LENGTH * 2), EXCERPT_LENGTH);
-  return cleanField("term", excerpt) + (excerpt.length < text.length ? "…" : "");
+  return cleanField("term", excerpt === text ? text : `${excerpt.replace(/ ·$/, "")}…`);
 }
 
 export function lengthProblem(field: ListedField, text: string | null): SkipReason | undefined {
@@ -83,10 +83,12 @@ function isHeadingAmongWords({ cells }: Row, labels: string[]): boolean {
 }
 
 function withFuriganaApart(word: ListedWord): ListedWord {
-  const plain = (text: string) => splitFurigana(text).text;
   // Under "Kanji" and "Kana", a word that has no kanji fills the second cell only.
-  const kanaOnly = word.term === "" && ONLY_KANA.test(word.reading ?? "") ? word.reading : null;
-  const { text: term, reading } = splitTerm(kanaOnly ?? word.term);
+  if (word.term === "" && word.reading && ONLY_KANA.test(word.reading)) {
+    return withFuriganaApart({ ...word, term: word.reading, reading: null });
+  }
+  const plain = (text: string) => splitFurigana(text).text;
+  const { text: term, reading } = splitTerm(word.term);
   return {
     ...word,
     term,

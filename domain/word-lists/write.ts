@@ -43,7 +43,7 @@ function writeCsv({ notes, emptyFolders }: ExportedList): string {
       fields: [...WORD_LABELS, "Note", "Note language", "Folder"],
       data: noteRows.concat(emptyFolders.map((folder) => [...NO_WORD, "", "", folder])),
     },
-    // Where semicolons separate cells, a spreadsheet would find a formula in a bare "x;=1+1".
+    // A spreadsheet that splits at semicolons too would find a formula in a bare "x;=1+1".
     { escapeFormulae: FORMULA_START, quotes: (cell: string) => cell.includes(";") }
   );
   return `${BYTE_ORDER_MARK}${csv}\r\n`;

@@ -18,13 +18,13 @@ export function useListPreview(note: ImportChoices["note"]) {
   const [refusal, setRefusal] = useState<RefusalCode | null>(null);
 
   const [show, isReading] = useTask(
-    async (load: () => Promise<NamedList[] | null>, choices: ImportChoices) => {
+    async (load: () => Promise<NamedList[]>, choices: ImportChoices) => {
       setRefusal(null);
       try {
         const lists = await load();
         // A long list holds the thread, so the spinner gets a frame first.
         await new Promise(requestAnimationFrame);
-        setPreview(lists && (await previewList(workspace().notebook, settings, lists, choices)));
+        setPreview(await previewList(workspace().notebook, settings, lists, choices));
       } catch (error) {
         if (!(error instanceof ListRefusal)) {
           console.error(error);
@@ -34,14 +34,22 @@ export function useListPreview(note: ImportChoices["note"]) {
     }
   );
 
+  // The picker stays outside the task, because some browsers never report that it was cancelled.
+  async function readFile() {
+    const file = await pickFile().catch(() => setRefusal("unreadable"));
+    if (file) {
+      await show(() => openFile(file), { note });
+    }
+  }
+
   return {
     preview,
     refusal,
     isReading,
     readPaste: (list: NamedList) => show(async () => [list], { note }),
-    readFile: () => show(() => pickFile().then((file) => file && openFile(file)), { note }),
+    readFile,
     revise: (changes: ImportChoices) =>
-      show(async () => preview?.lists ?? null, { ...preview?.choices, ...changes }),
+      show(async () => preview?.lists ?? [], { ...preview?.choices, ...changes }),
     discard: () => {
       setPreview(null);
       setRefusal(null);

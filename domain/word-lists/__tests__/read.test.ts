@@ -125,7 +125,7 @@ describe("columns without a header", () => {
     ["学校,がっこう,school", school],
     ["学校,school,がっこう", school],
     ["がっこう,学校,school", school],
-    ["Kanji,Kana,English\n,パン,bread", { term: "パン", reading: "パン", meaning: "bread" }],
+    ["Kanji,Kana,English\n,パン,bread", { term: "パン", meaning: "bread" }],
     ["学校 - がっこう - school\n猫 - ねこ - cat", school],
     ["学校 がっこう school\n猫 ねこ a cat", school],
     ["学校（がっこう）\tschool", school],
