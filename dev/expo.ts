@@ -43,6 +43,8 @@ export function startExpo({ port, apiUrl, lanAddress }: ExpoOptions): Expo {
         EXPO_NO_DOTENV: "1",
         EXPO_NO_TELEMETRY: "1",
         EXPO_OFFLINE: "1",
+        // Or else Expo announces itself on the network and downloads a debugger, even so.
+        EXPO_UNSTABLE_HEADLESS: "1",
       },
     }
   );

@@ -39,6 +39,7 @@ async function main() {
   const server = await buildServer({ ...parts, appUrls });
   await listen(server, host, settings.PORT);
 
+  console.log("Bundling the app, which takes a minute or two the first time…");
   const expo = startExpo({ port: appPort, apiUrl, lanAddress });
   const exitCode = Promise.race([stopRequested().then(() => 0), expo.ended.then(() => 1)]);
   if ((await Promise.race([exitCode, expo.ready])) === undefined) {
