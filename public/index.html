@@ -16,6 +16,7 @@
       }
       body {
         overflow: hidden;
+        font-synthesis: none;
         background: light-dark(#ece7da, #191a16);
       }
       #root {

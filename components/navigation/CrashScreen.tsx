@@ -10,7 +10,12 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   return (
     <Screen>
-      <EmptyState icon="alert" title={t("errors.crashed")} message={t("errors.dataIsSafe")}>
+      <EmptyState
+        titlesScreen
+        icon="alert"
+        title={t("errors.crashed")}
+        message={t("errors.dataIsSafe")}
+      >
         <Button label={t("common.tryAgain")} onPress={retry} />
         <Button
           kind="secondary"

@@ -21,7 +21,7 @@ export function Missing({ title, view }: MissingProps) {
       {view && view.data === undefined ? (
         <Unloaded view={view} />
       ) : (
-        <EmptyState icon="search" title={title} message={view && t("missing.hint")}>
+        <EmptyState titlesScreen icon="search" title={title} message={view && t("missing.hint")}>
           <Button label={t("missing.toLibrary")} onPress={() => router.dismissTo("/")} />
           {view && (
             <Button

@@ -13,10 +13,15 @@ export function StartScreen({ phase }: { phase: "starting" | "elsewhere" | "fail
     <Screen>
       {phase === "starting" && <Loading />}
       {phase === "elsewhere" && (
-        <EmptyState title={t("start.elsewhere")} message={t("start.elsewhereHint")} />
+        <EmptyState titlesScreen title={t("start.elsewhere")} message={t("start.elsewhereHint")} />
       )}
       {phase === "failed" && (
-        <EmptyState icon="alert" title={t("start.failed")} message={t("start.failedHint")}>
+        <EmptyState
+          titlesScreen
+          icon="alert"
+          title={t("start.failed")}
+          message={t("start.failedHint")}
+        >
           <Button label={t("common.tryAgain")} onPress={reloadAppAsync} />
         </EmptyState>
       )}

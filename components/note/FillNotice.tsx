@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { TrackedWord } from "@/domain/enrichment";
@@ -7,11 +8,14 @@ import { Button } from "../ui/Button";
 import { Notice, type NoticeProps } from "../ui/Notice";
 import { retry } from "./word-actions";
 
+interface FillNoticeProps extends Pick<NoticeProps, "inset"> {
+  words: TrackedWord[];
+  /** What takes its place when there is nothing to say. */
+  children?: ReactNode;
+}
+
 /** Says why words are waiting or have failed, and offers to retry the failed ones. */
-export function FillNotice({
-  words,
-  inset,
-}: { words: TrackedWord[] } & Pick<NoticeProps, "inset">) {
+export function FillNotice({ words, inset, children }: FillNoticeProps) {
   const { t } = useTranslation();
   const waitReason = useWaitReason(words);
   const failed = words.filter((word) => word.enrichState === "failed");
@@ -20,7 +24,7 @@ export function FillNotice({
     return <Notice inset={inset} icon="cloud" message={t(`filling.waiting.${waitReason}`)} />;
   }
   if (failed.length === 0) {
-    return null;
+    return children;
   }
   const [silence = "unknown", ...otherReasons] = new Set(
     failed.map((word) => word.progress?.silence)

@@ -42,7 +42,7 @@ export function NoteToolbar({ words, view }: { words: Word[]; view: NoteViewCont
   const countOf = (value: WordFilter) => filterWords(words, value).length;
 
   return (
-    <View style={styles.toolbar}>
+    <View>
       {view.isSearching && (
         <View style={styles.search}>
           <SearchField
@@ -95,7 +95,6 @@ export function NoteToolbar({ words, view }: { words: Word[]; view: NoteViewCont
 }
 
 const styles = StyleSheet.create({
-  toolbar: { marginBottom: SPACE.tiny },
   search: { marginHorizontal: SPACE.large, marginBottom: SPACE.tiny },
   chips: { gap: SPACE.small, paddingHorizontal: SPACE.large },
 });

@@ -111,8 +111,9 @@ export function OpenNote({ note, words, startsAdding }: NotePage & { startsAddin
       )}
       {!selection.ids && !isAdding && hasWords && (
         <>
-          <FillNotice inset words={words} />
-          <Tip inset names={words.length < MANY_WORDS ? ["swipe"] : ["swipe", "select"]} />
+          <FillNotice inset words={words}>
+            <Tip inset names={words.length < MANY_WORDS ? ["swipe"] : ["swipe", "select"]} />
+          </FillNotice>
           <Tray>
             <Button
               grow

@@ -55,7 +55,7 @@ export function WordCells({ word, hide, meaningLanguage, meaningLines }: WordCel
             numberOfLines={1}
             style={styles.reading}
           >
-            {word.reading}
+            {word.reading !== word.term && word.reading}
           </Text>
         </View>
       )}

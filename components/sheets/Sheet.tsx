@@ -17,11 +17,13 @@ interface SheetProps {
   onClose: () => void;
   /** Ignores taps outside the sheet, so that a stray one loses no typed text. */
   holdsInput?: boolean;
+  /** Replaces the close button. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
 /** The panel that `openSheet` shows. */
-export function Sheet({ title, onClose, holdsInput, children }: SheetProps) {
+export function Sheet({ title, onClose, holdsInput, action, children }: SheetProps) {
   const { t } = useTranslation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
@@ -56,7 +58,9 @@ export function Sheet({ title, onClose, holdsInput, children }: SheetProps) {
           <Text role="heading" variant="heading" numberOfLines={3} style={styles.fill}>
             {title}
           </Text>
-          <IconButton icon="close" tone="muted" label={t("common.close")} onPress={dismiss} />
+          {action ?? (
+            <IconButton icon="close" tone="muted" label={t("common.close")} onPress={dismiss} />
+          )}
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"

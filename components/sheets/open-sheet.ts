@@ -1,5 +1,7 @@
 import { useSyncExternalStore, type ReactNode } from "react";
 
+import { hideToast } from "@/services/device/toast";
+
 interface OpenSheet {
   id: number;
   content: ReactNode;
@@ -23,6 +25,8 @@ export function openSheet<Answer = void>(
   render: (close: (answer?: Answer) => void) => ReactNode
 ): Promise<Answer | undefined> {
   closeSheet();
+  // An earlier toast would lie over the sheet's controls.
+  hideToast();
   return new Promise((resolve) => {
     const id = ++lastId;
     function close(answer?: Answer) {

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import type { ColorName } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
@@ -52,15 +52,16 @@ export function Button({
         styles.button,
         ground ? { backgroundColor: theme[ground] } : styles.quiet,
         grow && styles.grow,
-        iconLast && styles.reversed,
         style,
       ]}
     >
-      {busy && <ActivityIndicator aria-hidden color={theme[tone]} />}
-      {!busy && icon && <Icon name={icon} tone={tone} size={20} />}
-      <Text variant="button" tone={tone} centered style={styles.label}>
-        {label}
-      </Text>
+      <View style={[styles.content, grow && styles.evenContent, iconLast && styles.reversed]}>
+        {busy && <ActivityIndicator aria-hidden color={theme[tone]} />}
+        {!busy && icon && <Icon name={icon} tone={tone} size={20} />}
+        <Text variant="button" tone={tone} centered style={styles.label}>
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -69,16 +70,16 @@ const styles = StyleSheet.create({
   button: {
     minHeight: 48,
     maxWidth: "100%",
-    flexDirection: "row",
-    alignItems: "center",
     justifyContent: "center",
-    gap: SPACE.small,
     paddingHorizontal: 20,
     paddingVertical: SPACE.small,
     borderRadius: RADIUS.pill,
   },
-  quiet: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACE.medium, gap: 6 },
+  quiet: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACE.medium },
   grow: { flexGrow: 1, minWidth: "40%", paddingHorizontal: SPACE.medium },
+  content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 7 },
+  // Neighbours with short labels come out equally wide.
+  evenContent: { minWidth: 104 },
   reversed: { flexDirection: "row-reverse" },
   label: { flexShrink: 1 },
 });

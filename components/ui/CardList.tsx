@@ -55,7 +55,13 @@ export function CardList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, marginHorizontal: SPACE.large, borderRadius: RADIUS.card, overflow: "hidden" },
+  list: {
+    flex: 1,
+    marginTop: SPACE.tiny,
+    marginHorizontal: SPACE.large,
+    borderRadius: RADIUS.card,
+    overflow: "hidden",
+  },
   scroller: { flex: 1 },
   continues: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   goesOn: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },

@@ -15,13 +15,15 @@ interface EmptyStateProps {
   /** The app's leaf stands here when there is no icon. */
   icon?: IconName;
   title: string;
+  /** The screen has no title of its own, so this is its main heading. */
+  titlesScreen?: boolean;
   message?: string;
   /** Buttons for what to do next. */
   children?: ReactNode;
 }
 
 /** Says why there is nothing to show, be it empty, missing or failed. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+export function EmptyState({ icon, title, titlesScreen, message, children }: EmptyStateProps) {
   const backgroundColor = useTheme()[useRaisedColor()];
   return (
     <View style={styles.state}>
@@ -32,7 +34,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
       ) : (
         <Logo size={96} />
       )}
-      <Text role="heading" aria-level={2} variant="heading" centered>
+      <Text role="heading" aria-level={titlesScreen ? 1 : 2} variant="heading" centered>
         {title}
       </Text>
       {Boolean(message) && (

@@ -10,10 +10,14 @@ import type { ToastAction } from "@/services/device/toast";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+const ABOVE_TRAY = 92;
+const ABOVE_SCAN_BUTTON = 156;
+
 type ToastProps = ToastConfigParams<{ action?: ToastAction }>;
 
 function ToastCard({ text1, props: { action }, isVisible, hide }: ToastProps) {
   const theme = useTheme();
+  const marginBottom = usePathname() === "/" ? ABOVE_SCAN_BUTTON : ABOVE_TRAY;
 
   function runAction() {
     hide();
@@ -21,7 +25,7 @@ function ToastCard({ text1, props: { action }, isVisible, hide }: ToastProps) {
   }
 
   return (
-    <View role="status" style={styles.frame}>
+    <View role="status" style={[styles.frame, { marginBottom }]}>
       {isVisible && (
         <View style={[styles.card, { backgroundColor: theme.ink }]}>
           <Text variant="detail" tone="page" style={styles.message}>
@@ -42,15 +46,9 @@ function ToastCard({ text1, props: { action }, isVisible, hide }: ToastProps) {
 
 const config = { info: (props: ToastProps) => <ToastCard {...props} /> };
 
-const ABOVE_TRAY = 92;
-const ABOVE_SCAN_BUTTON = 156;
-
 export function Toasts() {
   const insets = useSafeAreaInsets();
-  const offset = usePathname() === "/" ? ABOVE_SCAN_BUTTON : ABOVE_TRAY;
-  return (
-    <Toast type="info" position="bottom" bottomOffset={insets.bottom + offset} config={config} />
-  );
+  return <Toast type="info" position="bottom" bottomOffset={insets.bottom} config={config} />;
 }
 
 const styles = StyleSheet.create({

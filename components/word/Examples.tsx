@@ -27,13 +27,10 @@ export function Examples({ word, editing, onEdit }: EntryProps) {
     onEdit("examples");
   }
 
-  async function save(index: number, text: string) {
+  function save(index: number, text: string) {
     const changed = examples.map((example, position) => (position === index ? text : example));
-    const refusal = await saveEdits(word.id, { examples: changed });
-    if (refusal === null) {
-      setDraft((current) => ({ ...current, examples: changed }));
-    }
-    return refusal;
+    setDraft((current) => ({ ...current, examples: changed }));
+    return saveEdits(word.id, { examples: changed });
   }
 
   function remove(index: number) {

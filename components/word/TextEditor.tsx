@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -42,24 +42,28 @@ export function TextEditor({
 }: TextEditorProps) {
   const { t } = useTranslation();
   const [text, setText] = useState(initial);
-  const [savedText, setSavedText] = useState(initial);
   const [refusal, setRefusal] = useState<string | null>(null);
+  const [caret, setCaret] = useState<number | null>(initial.length);
+  const lastSave = useRef({ text: initial, outcome: Promise.resolve<string | null>(null) });
   const isTerm = field === "term";
 
   async function save(next: string): Promise<string | null> {
-    const problem = textError(t, field, next) ?? (await onSave(next));
-    setRefusal(problem);
-    if (problem === null) {
-      setSavedText(next);
+    if (next !== lastSave.current.text || refusal !== null) {
+      const problem = textError(t, field, next);
+      lastSave.current = { text: next, outcome: problem ? Promise.resolve(problem) : onSave(next) };
     }
-    return problem;
+    const attempt = lastSave.current;
+    const reason = await attempt.outcome;
+    if (attempt === lastSave.current) {
+      setRefusal(reason);
+    }
+    return reason;
   }
 
-  const saveIfNeeded = async () => (text === savedText ? null : save(text));
-  const finish = async () => (await saveIfNeeded()) === null && onDone();
+  const finish = async () => (await save(text)) === null && onDone();
 
   const leave = useEffectEvent(async () => {
-    const reason = await saveIfNeeded();
+    const reason = await save(text);
     if (reason !== null) {
       showToast(t("word.notSaved", { reason }));
     }
@@ -69,6 +73,7 @@ export function TextEditor({
   function change(next: string) {
     setText(next);
     setRefusal(null);
+    setCaret(null);
     if (!isTerm) {
       void save(next);
     }
@@ -89,8 +94,11 @@ export function TextEditor({
         autoCapitalize={isMultiline(field) && field !== "meaning" ? "sentences" : "none"}
         blurOnSubmit={false}
         returnKeyType={isMultiline(field) ? undefined : "done"}
+        // The caret starts after the text, and is the learner's from its first move.
+        selection={caret === null ? undefined : { start: caret, end: caret }}
+        onSelectionChange={() => setCaret(null)}
         onChangeText={change}
-        onBlur={() => void saveIfNeeded()}
+        onBlur={() => void save(text)}
         onSubmitEditing={isMultiline(field) ? undefined : () => void finish()}
       />
       <ButtonRow style={styles.buttons}>

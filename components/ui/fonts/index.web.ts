@@ -6,7 +6,10 @@ import { CHARIS, CHARIS_FILES } from "./charis";
 
 export const FONT_FILES = CHARIS_FILES;
 
-/** Browsers choose the fallback serif, and so the character shapes, by the `lang` attribute. */
+/**
+ * Browsers choose the fallback serif, and so the character shapes, by the `lang` attribute. The
+ * weight is for that fallback: the page turns off font synthesis, so Charis is not thickened twice.
+ */
 export function fontFor(face: FontFace): TextStyle {
-  return { fontFamily: `${CHARIS[face]}, serif` };
+  return { fontFamily: `${CHARIS[face]}, serif`, fontWeight: face === "bold" ? "600" : "400" };
 }
