@@ -4,6 +4,7 @@ import { TEXT_LIMITS } from "@/domain/limits";
 import type { PartOfSpeech } from "@/domain/parts-of-speech";
 import { cutText, textLength } from "@/domain/text";
 
+import { splitGlosses } from "./glosses";
 import { distinctBy } from "./lists";
 
 const MOST_SENSES = 12;
@@ -42,12 +43,22 @@ function formOf({ reading, partOfSpeech, baseForm }: Sense): string {
   return [reading, partOfSpeech, baseForm].join();
 }
 
+/** A sense whose leading gloss is already on offer adds nothing. */
+function isRepeat(sense: Sense, earlier: Sense[]): boolean {
+  const glossesOf = ({ meaning }: Sense) => splitGlosses(meaning ?? "");
+  const [leading = ""] = glossesOf(sense);
+  return earlier.some(
+    (other) => other.reading === sense.reading && glossesOf(other).includes(leading)
+  );
+}
+
 export function toEntry(found: FoundSense[], nativeLang: MeaningLanguage): DictionaryEntry | null {
   const all = found.map((sense) => forLearner(sense, nativeLang));
   const explained = all.filter((sense) => sense.meaning);
-  const distinct = distinctBy(explained.length > 0 ? explained : all, (sense) =>
-    sense.meaning ? [sense.reading, sense.meaning].join() : formOf(sense)
-  );
+  const distinct =
+    explained.length > 0
+      ? explained.filter((sense, index) => !isRepeat(sense, explained.slice(0, index)))
+      : distinctBy(all, formOf);
   // The many senses of one reading or part of speech must not crowd out another.
   const byPriority = new Set([...distinctBy(distinct, formOf), ...distinct]);
   const kept = [...byPriority].slice(0, MOST_SENSES);

@@ -19,9 +19,10 @@ export interface WordTables {
   ];
   /** From kana to the headwords of `ja-en` that are read that way. */
   "ja-kana": [headword: string, commonness: number];
-  /** The WordNet sense of a noun that goes first although another was counted more often. */
-  "en-everyday": [senseNumber: number];
 }
+
+// Larger than any table, so that none is held twice while it is put together.
+const ONE_CHUNK = { chunkSize: 40 * 1024 * 1024 };
 
 export function tablePath(name: keyof WordTables): string {
   return path.join(__dirname, "data", `${name}.tsv.br`);
@@ -29,7 +30,7 @@ export function tablePath(name: keyof WordTables): string {
 
 /** Gives a headword's rows. The table is read at first use, and stays one buffer. */
 export function openTable<Name extends keyof WordTables>(name: Name) {
-  const load = once(() => brotliDecompressSync(readFileSync(tablePath(name))));
+  const load = once(() => brotliDecompressSync(readFileSync(tablePath(name)), ONE_CHUNK));
   return (headword: string): WordTables[Name][] =>
     linesStartingWith(load(), `${headword}\t`).map((line) =>
       JSON.parse(line.slice(headword.length))

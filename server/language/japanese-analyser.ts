@@ -3,8 +3,10 @@ import { promisify } from "node:util";
 
 import { builder } from "kuromoji";
 
+import { toHiragana } from "@/domain/search";
+
 import { cutterOf } from "./cutter";
-import { isKana, toHiragana } from "./kana";
+import { isKana } from "./kana";
 import { once } from "./once";
 
 export interface Morpheme {

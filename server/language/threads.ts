@@ -6,10 +6,18 @@ import type { StudyLanguage } from "@/domain/languages";
 // So a slow load holds up neither the event loop nor another language.
 const threads = new Map<StudyLanguage, Piscina>();
 
+// Three times what the largest thread holds. Without a limit, each lets its garbage pile up.
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 256 };
+
 function threadOf(lang: StudyLanguage): Piscina {
   const thread =
     threads.get(lang) ??
-    new Piscina({ minThreads: 1, maxThreads: 1, execArgv: ["--require", "tsx/cjs"] });
+    new Piscina({
+      minThreads: 1,
+      maxThreads: 1,
+      resourceLimits: HEAP_LIMITS,
+      execArgv: ["--require", require.resolve("tsx/cjs")],
+    });
   threads.set(lang, thread);
   return thread;
 }

@@ -8,7 +8,7 @@ const NOT_A_MEANING = /^(CL:|(Taiwan|also|colloquial|old) pr\.|also written|see 
 const CROSS_REFERENCE =
   /^(?:\([^)]*\) )?(?:[\w ]*variant of|erhua form of|see|same as|abbr\. (?:for|of|to)|(?<part>used in)) (?<target>\p{Script=Han}+)[^ [,]*(?:\[(?<pinyin>[^\]]+)\])?,? ?/u;
 const MARGINAL =
-  /^surname |\((old|archaic|literary|classical|dialect|Cantonese|Tw|vulgar|[\w ]*slang)\)/i;
+  /^(surname |\(?lit\.\)? (?!and)(?!.*fig\.))|\((old|archaic|literary|classical|dialect|Cantonese|Tw|vulgar|[\w ]*slang)\)/i;
 const TECHNICAL_ASIDE = /^(bound form|CL:.*|loanword|idiom)$|\bpr\.|\[/;
 
 /** The definitions that give a meaning, as opposed to notes and pointers to other entries. */
@@ -56,6 +56,10 @@ function partOfSpeechShown(definition: string): PartOfSpeech | null {
   return labels.find(([pattern]) => pattern.test(definition))?.[1] ?? null;
 }
 
+function isEssay(definition: string): boolean {
+  return /^[a-z]/.test(definition) && withoutMarkup(splitGlosses(definition)[0] ?? "").length > 120;
+}
+
 export interface ChineseSense {
   /** Where the wording shows it. */
   partOfSpeech: PartOfSpeech | null;
@@ -66,7 +70,7 @@ export function sensesOfEntry(entry: CedictEntry): ChineseSense[] {
   const own = ownDefinitions(entry);
   const definitions = rankBy(
     preferring(own.length > 0 ? own : borrowedDefinitions(entry), (text) => !/vulgar\)/.test(text)),
-    (text) => (MARGINAL.test(text) ? 0 : 1)
+    (text) => -Number(MARGINAL.test(text)) - Number(isEssay(text)) / 2
   );
   // Newer entries part senses with "/" and glosses with ";". Older ones use "/" for both.
   const partsSenses = definitions.some((text) => splitGlosses(text).length > 1);

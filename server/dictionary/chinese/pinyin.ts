@@ -11,6 +11,6 @@ export function toneMarked(numbered: string): string {
   return numbered
     .replace(/ · /g, " ")
     .replace(/(?<=\d) (?=[aeo])/g, "'")
-    .replace(/(?<=\d) (?=[a-z,])/g, "")
+    .replace(/(?<=\d) (?=[a-z,])|(?<=\b[A-Z]) (?=[A-Z]\b)/g, "")
     .replace(/[a-z:]+[1-5]/gi, markTone);
 }

@@ -1,22 +1,17 @@
 import { pinyin as usualPinyin } from "pinyin-pro";
 
-import type { PartOfSpeech } from "@/domain/parts-of-speech";
 import { segment, simplify } from "@/server/language/chinese-segmenter";
 
 import type { FoundSense, Query } from "../entry";
+import { leadWith, openEverydaySenses } from "../everyday-senses";
 import { splitGlosses } from "../glosses";
 import { preferring, rankBy } from "../lists";
 import { cedictEntries, type CedictEntry } from "./cedict";
 import { everydayDefinitions, ownDefinitions, sensesOfEntry } from "./definitions";
+import { likelyPartOfSpeech } from "./parts-of-speech";
 import { toneMarked } from "./pinyin";
 
-// jieba's verbs show in the wording anyway, and its names (nr, ns) include many ordinary words.
-// prettier-ignore
-const TAG_LABELS: Record<string, PartOfSpeech> = {
-  n: "noun", vn: "noun", nz: "noun", t: "noun", s: "noun", a: "adjective", ad: "adjective",
-  z: "adjective", d: "adverb", r: "pronoun", p: "preposition", c: "conjunction",
-  e: "interjection", y: "particle", i: "phrase", l: "phrase",
-};
+const everydaySense = openEverydaySenses(__dirname);
 
 const isName = ({ pinyin }: CedictEntry) => /^[A-Z][a-z:]*\d/.test(pinyin);
 
@@ -47,7 +42,8 @@ function rankedEntries(word: string): CedictEntry[] {
       return (
         Math.log2(1 + free.flatMap(splitGlosses).length) +
         (everyday.length > 0 ? 3 : 0) +
-        (isUsual ? 2.1 : 0) +
+        (toneMarked(entry.pinyin) === everydaySense(simplify(word))?.kind ? 10 : 0) +
+        (isUsual ? (isOneSyllable ? 2.9 : 0.4) : 0) +
         (isName(entry) ? (isPlace ? 2 : -2) : 0)
       );
     }
@@ -55,20 +51,21 @@ function rankedEntries(word: string): CedictEntry[] {
 }
 
 function sensesOfWord(word: string): FoundSense[] {
-  return rankedEntries(word).flatMap((entry, entryIndex) => {
+  const senses = rankedEntries(word).flatMap((entry, entryIndex) => {
     const isCounted = entry.definitions.some((text) => text.startsWith("CL:"));
     return sensesOfEntry(entry).map(({ partOfSpeech, meaning }, senseIndex) => {
       // jieba has one tag for a word, which can only be that of its commonest sense.
-      const tagged = entryIndex + senseIndex === 0 ? TAG_LABELS[tagOf(word)] : undefined;
+      const tag = entryIndex + senseIndex === 0 ? tagOf(word) : "";
       const byEntry = isCounted ? "noun" : isName(entry) ? "proper noun" : undefined;
       return {
         reading: toneMarked(entry.pinyin),
-        partOfSpeech: partOfSpeech ?? byEntry ?? tagged ?? null,
+        partOfSpeech: partOfSpeech ?? byEntry ?? likelyPartOfSpeech(meaning, tag),
         baseForm: null,
         meanings: { en: meaning },
       };
     });
   });
+  return leadWith(everydaySense(simplify(word)), senses);
 }
 
 /** Reads what has no entry as the longest pieces that have one. */
@@ -83,8 +80,22 @@ function pinyinOfPieces(characters: string[]): string | null {
   return characters.length === 0 ? "" : null;
 }
 
+/** A surname has a reading of its own (曾 is Zēng), and a name is written Lǐ Xiǎomíng. */
+function pinyinOfName([surname = "", ...given]: string[]): string | null {
+  const entry = cedictEntries(surname).find(({ definitions }) =>
+    definitions.some((text) => text.startsWith("surname "))
+  );
+  const rest = given.length <= 2 && pinyinOfPieces(given);
+  return entry && rest
+    ? `${entry.pinyin} ${rest.replace(/^./, (letter) => letter.toUpperCase())}`
+    : null;
+}
+
 function readingOfPieces(term: string): string | null {
-  const words = segment(term).map(({ text }) => pinyinOfPieces(Array.from(text)));
+  const words = segment(term).map(
+    ({ text, tag }) =>
+      (tag.startsWith("nr") && pinyinOfName(Array.from(text))) || pinyinOfPieces(Array.from(text))
+  );
   return words.every((word) => word !== null) ? words.map(toneMarked).join(" ") : null;
 }
 

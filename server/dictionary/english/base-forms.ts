@@ -1,12 +1,20 @@
 import lemmatise from "wink-lemmatizer";
 
+import { openEverydaySenses } from "../everyday-senses";
 import { sum } from "../lists";
-import { wordNetSenses, type WordClass } from "./wordnet";
+import { timesCounted, WORD_CLASSES, wordNetSenses, type WordClass } from "./wordnet";
+
+export const everydaySense = openEverydaySenses(__dirname);
 
 const SHORT_STEM = /^[^aeiou]*[aeiou][^aeiouwxy]$/;
 
-export function timesCounted(lemma: string, wordClass: WordClass): number {
-  return sum(wordNetSenses(lemma, wordClass).map(({ count }) => count));
+/** The count, where many senses are also a sign of use and the everyday word class leads. */
+export function likelyUses(lemma: string, wordClass: WordClass): number {
+  const usesAs = (known: WordClass) =>
+    timesCounted(lemma, known) + 0.2 * (1 + wordNetSenses(lemma, known).length);
+  return everydaySense(lemma)?.kind === wordClass
+    ? 2 * sum(WORD_CLASSES.map(usesAs))
+    : usesAs(wordClass);
 }
 
 function baseOfWord(word: string, wordClass: WordClass): string {

@@ -1,10 +1,9 @@
 import { preferring, rankBy, sum } from "../lists";
-import { openTable } from "../word-tables";
-import { baseForms, shareOfUses } from "./base-forms";
+import { baseForms, everydaySense, likelyUses, shareOfUses } from "./base-forms";
 import type { Usage } from "./heteronyms";
-import { readSynset, WORD_CLASSES, wordNetSenses, type WordClass } from "./wordnet";
-
-const everydaySense = openTable("en-everyday");
+import { americanSpelling } from "./spellings";
+import { readSynset } from "./synsets";
+import { timesCounted, WORD_CLASSES, wordNetSenses, type WordClass } from "./wordnet";
 
 const MOST_CONSIDERED = 24;
 const MOST_EXAMPLES = 2;
@@ -25,21 +24,25 @@ function isUsedIn(example: string, lemma: string, wordClass: WordClass): boolean
 }
 
 function sensesOfLemma(lemma: string, wordClass: WordClass) {
-  const [[everyday] = []] = wordClass === "noun" ? everydaySense(lemma) : [];
   const senses = wordNetSenses(lemma, wordClass).map((sense) => {
     const synset = readSynset(sense);
     const spellings = synset.words.filter((word) => word.toLowerCase() === lemma);
     const spelling = spellings.includes(lemma) ? lemma : (spellings[0] ?? lemma);
     return { ...sense, ...synset, lemma, spelling };
   });
-  const highest = Math.max(...senses.map(({ count }) => count));
-  const counted = senses.map((sense) =>
-    sense.senseNumber === everyday ? { ...sense, count: highest + 0.1 } : sense
-  );
-  return rankBy(counted, ({ count }) => count);
+  const listed = everydaySense(lemma);
+  const everyday =
+    listed?.kind === wordClass &&
+    senses.find(({ definition }) => definition.includes(listed.wording));
+  if (everyday) {
+    everyday.count = 1 + Math.max(...senses.map(({ count }) => count));
+  }
+  return rankBy(senses, ({ count }) => count);
 }
 
 type Candidate = ReturnType<typeof sensesOfLemma>[number];
+
+const total = (senses: Candidate[]) => sum(senses.map(({ count }) => count + 0.2));
 
 /** How likely each of a lemma's senses is, given the capitals in `term`: "turkey" or "Turkey". */
 function weigh(term: string, senses: Candidate[]) {
@@ -48,11 +51,11 @@ function weigh(term: string, senses: Candidate[]) {
     const rivals = senses.filter((other) => other.spelling === spelling);
     const earlier = rivals.slice(0, rivals.indexOf(sense));
     const sameField = earlier.filter((other) => other.field === field).length;
-    // The first sense stands for its whole word class, and many senses are a sign of much use.
+    // The first sense stands for all those of its word class and spelling.
     const uses =
       earlier.length === 0
-        ? sum(rivals.map((other) => other.count + 0.1)) + 0.5
-        : (count + 0.4) * SAME_FIELD_DISCOUNT ** sameField;
+        ? (likelyUses(lemma, wordClass) * total(rivals)) / total(senses)
+        : (count + 0.15) * SAME_FIELD_DISCOUNT ** sameField;
     const share = shareOfUses(term.toLowerCase(), lemma, wordClass);
     return { ...sense, weight: uses * share * fitOfCapitals(term, sense) };
   });
@@ -97,6 +100,26 @@ export function definitions(term: string): Usage[] {
 
 export function isDefinedInLowerCase(word: string): boolean {
   return candidates(word).some(({ lemma, spelling }) => spelling === lemma);
+}
+
+/** Words whose main sense is also that of `term`: "laboratory" for "labs". */
+export function closeSynonyms(term: string) {
+  const [first] = rankBy(candidates(term), ({ weight }) => weight);
+  if (!first || first.isName) {
+    return [];
+  }
+  const { words, wordClass, offset, lemma, spelling } = first;
+  return words
+    .filter((word) => {
+      const senses = wordNetSenses(word, wordClass);
+      const count = senses.find((sense) => sense.offset === offset)?.count ?? 0;
+      return (
+        senses.length === 1 ||
+        americanSpelling(word) === lemma ||
+        count > 0.8 * (timesCounted(word, wordClass) + 1)
+      );
+    })
+    .map((word) => ({ word, wordClass, baseForm: lemma === term.toLowerCase() ? null : spelling }));
 }
 
 /** Whether a term's capitals more likely belong to the word than to the start of a sentence. */

@@ -1,48 +1,53 @@
 import { rankBy } from "../lists";
 import { openTable } from "../word-tables";
-import { baseForms, shareOfUses, timesCounted } from "./base-forms";
+import { baseForms, likelyUses, shareOfUses } from "./base-forms";
+import { closeSynonyms, readsAsName } from "./definitions";
 import type { Usage } from "./heteronyms";
-import { WORD_CLASSES, wordNetSenses, type WordClass } from "./wordnet";
+import { asWordClass, WORD_CLASSES } from "./wordnet";
 
 const spanishFor = openTable("en-es");
 
 const capitalised = (word: string) => word.replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
-
-function likelyUses(term: string, headword: string, wordClass?: WordClass): number {
-  const lemma = headword.toLowerCase();
-  if (!wordClass) {
-    return 0.5;
-  }
-  const uses = timesCounted(lemma, wordClass) + 0.2 * (1 + wordNetSenses(lemma, wordClass).length);
-  return uses * shareOfUses(term.toLowerCase(), lemma, wordClass);
-}
 
 function translationsOfLemma(term: string, lemma: string, readAsName: boolean) {
   const isOwnBase = lemma === term.toLowerCase();
   const headwords = new Set([lemma, capitalised(lemma), isOwnBase ? term : lemma]);
   return [...headwords].flatMap((headword) =>
     spanishFor(headword).flatMap(([partOfSpeech, meanings]) => {
-      const wordClass = WORD_CLASSES.find((known) => known === partOfSpeech);
+      const wordClass = asWordClass(partOfSpeech);
       const fit = readAsName === (headword !== lemma) ? 1 : 0.001;
-      const uses = likelyUses(term, headword, wordClass) * fit;
+      const uses = wordClass
+        ? likelyUses(lemma, wordClass) * shareOfUses(term.toLowerCase(), lemma, wordClass)
+        : 0.5;
       return meanings.map((es, place) => ({
         partOfSpeech,
         baseForm: isOwnBase ? null : headword,
         meanings: { es },
-        weight: uses / (1 + place) ** 2,
+        weight: (uses * fit) / (1 + place) ** 2,
       }));
     })
   );
 }
 
-/** The Spanish for a term. `readAsName` puts "Turkey" and "March" before "turkey" and "march". */
-export function translations(term: string, readAsName: boolean): Usage[] {
+/** The Spanish for a term and for the words that it may be a form of, the likeliest first. */
+export function translations(term: string): Usage[] {
   const word = term.toLowerCase();
+  const readAsName = readsAsName(term);
   const inflected = WORD_CLASSES.flatMap((wordClass) =>
     baseForms(word, wordClass)
       .flatMap((lemma) => translationsOfLemma(term, lemma, readAsName))
-      .filter(({ partOfSpeech }) => partOfSpeech === wordClass)
+      .filter(
+        ({ partOfSpeech }) => (partOfSpeech === "numeral" ? "noun" : partOfSpeech) === wordClass
+      )
   );
   const all = [...translationsOfLemma(term, word, readAsName), ...inflected];
   return rankBy(all, ({ weight }) => weight);
+}
+
+export function translationsOfSynonyms(term: string): Usage[] {
+  return closeSynonyms(term).flatMap(({ word, wordClass, baseForm }) =>
+    spanishFor(word)
+      .filter(([partOfSpeech]) => partOfSpeech === wordClass)
+      .map(([partOfSpeech, [es]]) => ({ partOfSpeech, baseForm, meanings: { es } }))
+  );
 }

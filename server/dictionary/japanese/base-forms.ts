@@ -56,3 +56,14 @@ export function readingOfForm(term: string, base: BaseForm, baseReading: string)
     ? stem.slice(0, -1) + soundOfKuru(ending) + ending
     : stem + ending;
 }
+
+export function conjugatesAs(
+  { reading, conjugations }: { reading: string; conjugations: string[] },
+  base: BaseForm,
+  term: string
+): boolean {
+  // 行く is read いく or ゆく, but 行った only いった.
+  const lacksForm =
+    base.conjugation === "v5k-s" && /ゆっ[たて]/.test(readingOfForm(term, base, reading));
+  return conjugations.includes(base.conjugation) && !lacksForm;
+}

@@ -20,7 +20,7 @@ function fiveStep([aRow, iRow, uRow, eRow, oRow]: string, teForm: string): strin
   return `${uRow},${aRow},${iRow},${teForm},${past},${eRow},${oRow}う,${eRow},${aRow}れ,${aRow}せ,${eRow}`;
 }
 
-const SURU = "する,し,し,して,した,すれ,しよう,しろ,され,させ,でき";
+const SURU = "する,し,し,して,した,すれ,しよう,しろ,され,させ,し得";
 
 // EDICT's name for each class, and its endings in the order of STEMS.
 const VERB_CLASSES: [conjugation: string, endings: string][] = [
@@ -83,6 +83,7 @@ function steps(base: Step["base"], stem: string, endings: string, conjugation: s
 
 const I_ADJECTIVE = { conjugation: "adj-i", ending: "い" };
 const NA_ADJECTIVE = { conjugation: "adj-na", ending: "" };
+const SURU_NOUN = { conjugation: "vs", ending: "" };
 
 export const STEPS: Step[] = [
   ...VERB_CLASSES.flatMap(([conjugation, list]) => {
@@ -99,5 +100,6 @@ export const STEPS: Step[] = [
   ...steps(I_ADJECTIVE, "", "すぎる", "v1"),
   ...steps(NA_ADJECTIVE, "", "な,に,だ,で,さ,だった,です,でした,そう", FINAL),
   ...steps(NA_ADJECTIVE, "", "ではない,じゃない", "adj-i"),
-  ...steps({ conjugation: "vs", ending: "" }, "", "する", "vs-i"),
+  ...steps(SURU_NOUN, "", "する", "vs-i"),
+  ...steps(SURU_NOUN, "", "できる", "v1"),
 ];

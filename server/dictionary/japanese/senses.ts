@@ -1,18 +1,24 @@
+import { toHiragana } from "@/domain/search";
 import { analyse } from "@/server/language/japanese-analyser";
-import { isKana, toHiragana } from "@/server/language/kana";
+import { isKana } from "@/server/language/kana";
 
 import type { FoundSense, Query } from "../entry";
+import { leadWith, openEverydaySenses } from "../everyday-senses";
 import { preferring, rankBy } from "../lists";
 import { openTable } from "../word-tables";
-import { baseForms, readingOfForm } from "./base-forms";
+import { baseForms, conjugatesAs, readingOfForm } from "./base-forms";
 
 const rowsOf = openTable("ja-en");
 const headwordsRead = openTable("ja-kana");
+const everydaySense = openEverydaySenses(__dirname);
 
 // On the scale of the tables' commonness, where EDICT's mark of a common word is worth 40.
 const INFLECTION_PENALTY = 15;
 const LATER_SENSE_PENALTY = 22;
 const NEGLIGIBLE = 45;
+
+// The four everyday kanji whose official shapes EDICT's character set lacks.
+const EDICT_SHAPES: Record<string, string> = { 𠮟: "叱", 剝: "剥", 塡: "填", 頰: "頬" };
 
 function entriesOf(headword: string) {
   return rowsOf(headword).map(([reading, commonness, conjugations, ...senses]) => ({
@@ -35,7 +41,9 @@ function entriesSpelled(word: string) {
       .map((entry) => ({ ...entry, commonness }))
   );
   const all = [...[...new Set([word, sound])].flatMap(entriesOf), ...sameSound];
-  return preferring(all, ({ reading }) => reading === word).map((entry) => ({
+  const asSpelled = preferring(all, ({ reading }) => reading === word);
+  // Rare words are written with their kanji, so beside a common one they are not meant.
+  return preferring(asSpelled, ({ commonness }) => commonness > 0).map((entry) => ({
     ...entry,
     reading: word,
   }));
@@ -44,7 +52,7 @@ function entriesSpelled(word: string) {
 function inflectedEntries(term: string) {
   return baseForms(term).flatMap((base) =>
     entriesSpelled(base.word)
-      .filter(({ conjugations }) => conjugations.includes(base.conjugation))
+      .filter((entry) => conjugatesAs(entry, base, term))
       .map((entry) => {
         const label = base.conjugation.startsWith("adj") ? "adjective" : "verb";
         return {
@@ -70,7 +78,9 @@ async function readingOnly(term: string): Promise<FoundSense[]> {
 }
 
 export async function findSenses(query: Query): Promise<FoundSense[]> {
-  const term = query.term.replaceAll(" ", "");
+  const term = query.term
+    .replaceAll(" ", "")
+    .replace(/./gu, (kanji) => EDICT_SHAPES[kanji] ?? kanji);
   const own = entriesSpelled(term).map((entry) => ({ ...entry, baseForm: null }));
   const inflected = inflectedEntries(term);
   const highest = Math.max(...[...own, ...inflected].map(({ commonness }) => commonness));
@@ -89,5 +99,10 @@ export async function findSenses(query: Query): Promise<FoundSense[]> {
       weight: entry.commonness - LATER_SENSE_PENALTY * Math.sqrt(place),
     }))
   );
-  return senses.length > 0 ? rankBy(senses, ({ weight }) => weight) : readingOnly(term);
+  return senses.length > 0
+    ? leadWith(
+        everydaySense(term),
+        rankBy(senses, ({ weight }) => weight)
+      )
+    : readingOnly(term);
 }

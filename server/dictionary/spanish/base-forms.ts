@@ -3,7 +3,14 @@ import { infinitivesOfParticiple, irregularInfinitives } from "./irregular-verbs
 import { withoutAccents } from "./pronunciation";
 import type { SpellingList } from "./spelling-list";
 
-export type Inflection = "none" | "plural" | "feminine" | "degree" | "conjugated";
+export type Inflection =
+  | "none"
+  | "plural"
+  | "agreement"
+  | "feminine"
+  | "guessed"
+  | "conjugated"
+  | "command";
 
 export interface BaseForm {
   lemma: string;
@@ -21,8 +28,9 @@ function infinitives(list: SpellingList, form: string): string[] {
     if (flags === undefined || !CONJUGATION_FLAG.test(flag)) {
       return false;
     }
-    // A few verbs have no flags, and each of their forms is listed bare instead.
-    return flags.includes(flag) || (!CONJUGATION_FLAG.test(flags) && list.flagsOf(form) === "");
+    // A few verbs have no flags, and each of their forms is listed instead.
+    const isListedForm = list.flagsOf(form) !== undefined && form[0] === stem[0];
+    return CONJUGATION_FLAG.test(flags) ? flags.includes(flag) : isListedForm;
   });
   return [
     ...irregularInfinitives(form),
@@ -34,11 +42,18 @@ function infinitives(list: SpellingList, form: string): string[] {
 const PRONOUNS = [/(me|te|se|nos|os|l[aeo]s?)$/, /(me|te|se|nos|os)(me|nos|l[aeo]s?)$/];
 
 /** Infinitives, gerunds and commands take pronouns, and an accent to keep their stress: dámelo. */
-function withoutPronouns(word: string): string[] {
-  const hosts = PRONOUNS.map((pronouns) => word.replace(pronouns, ""))
-    .filter((host) => host !== word)
-    .filter((host) => /r$|[áéíóú]|^[^aeiou]+[aeiou][^aeiou]?$|[aei]d$/.test(host));
-  return hosts.flatMap((host) => [host, withoutAccents(host).replace(/mo$/, "mos")]);
+function withoutPronouns(list: SpellingList, word: string): BaseForm[] {
+  return PRONOUNS.map((pronouns) => word.replace(pronouns, ""))
+    .filter((host) => host !== word && /[rd]$|[áéíóú]|^[^aeiou]+[aeiou][^aeiou]?$/.test(host))
+    .flatMap((host) => [host, withoutAccents(host).replace(/mo$/, "mos")])
+    .flatMap((host) => {
+      const isInfinitive = /[aeií]r$/.test(host) && list.flagsOf(host) !== undefined;
+      const inflection = isInfinitive || host.endsWith("ndo") ? "conjugated" : "command";
+      return (isInfinitive ? [host] : infinitives(list, host)).map((lemma) => ({
+        lemma,
+        inflection,
+      }));
+    });
 }
 
 const DEGREE_ENDINGS = [/ísim([oa])s?$/, /it([oa])s?$/, /e?cit([oa])s?$/, /ill([oa])s?$/];
@@ -61,17 +76,24 @@ export function baseForms(list: SpellingList, word: string): BaseForm[] {
   const as = (inflection: Inflection, lemmas: string[]) =>
     lemmas.map((lemma) => ({ lemma, inflection }));
   const stemsWith = (wanted: string) =>
-    list
-      .stemsOf(word)
-      .filter(({ stem, flag }) => flag === wanted && (list.flagsOf(stem)?.includes(flag) ?? true))
-      .map(({ stem }) => stem);
+    list.stemsOf(word).flatMap(({ stem, flag }) => (flag === wanted ? [stem] : []));
+  const takes = (flag: string) => (stem: string) =>
+    list.flagsOf(word) === "" || (list.flagsOf(stem)?.includes(flag) ?? true);
 
-  const forms = [word, ...withoutPronouns(word)];
   const found = [
-    ...as("plural", stemsWith(PLURAL_FLAG)),
-    ...as("feminine", stemsWith(FEMININE_FLAG)),
-    ...forms.flatMap((form) => as("conjugated", infinitives(list, form))),
-    ...as("degree", withoutDegree(word)),
+    ...as("plural", stemsWith(PLURAL_FLAG).filter(takes(PLURAL_FLAG))),
+    ...as(
+      "agreement",
+      stemsWith(FEMININE_FLAG).filter((stem) => /(o|or|[áíó]n|és|ol|uz)$/.test(stem))
+    ),
+    ...as("feminine", stemsWith(FEMININE_FLAG).filter(takes(FEMININE_FLAG))),
+    ...as("conjugated", infinitives(list, word)),
+    ...withoutPronouns(list, word),
+    ...as("guessed", withoutDegree(word)),
+    ...as(
+      "guessed",
+      word.endsWith("s") ? [...stemsWith(PLURAL_FLAG), word.replace(/e?s$/, "")] : []
+    ),
   ];
   return distinctBy(found, ({ lemma, inflection }) => lemma + inflection);
 }

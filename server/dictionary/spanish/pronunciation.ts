@@ -31,6 +31,11 @@ export function withoutAccents(word: string): string {
 }
 
 function pronounceWord(word: string): string {
+  // An adverb keeps its adjective's stress, and its written accent, beside the main one.
+  const [, adjective] = /^(.*[áéíóú].*)mente$/.exec(word) ?? [];
+  if (adjective) {
+    return `${pronounceWord(adjective).replace("ˈ", "ˌ")}ˈmente`;
+  }
   let sounds = LETTER_RULES.reduce((text, [letters, sound]) => text.replace(letters, sound), word);
   const nuclei = [...sounds.matchAll(NUCLEUS)];
   const stressed =

@@ -7,7 +7,7 @@ import { once } from "@/server/language/once";
 import type { FoundSense } from "./entry";
 import { groupBy } from "./lists";
 
-export interface FunctionWord {
+export interface CoreWord {
   senses: Omit<FoundSense, "reading">[];
   /** Whether the general sources' senses of the word are worth offering after these. */
   hasOtherSenses: boolean;
@@ -15,15 +15,21 @@ export interface FunctionWord {
 
 const OTHER_SENSES = "+";
 
-/** Reads a language's `function-words.txt`: word | part of speech | base form | English | Spanish. */
-export function openFunctionWords(folder: string): (word: string) => FunctionWord | undefined {
-  const load = once(() => {
-    const rows = readFileSync(path.join(folder, "function-words.txt"), "utf8")
-      .split("\n")
-      .filter((line) => line.trim() && !line.startsWith("#"))
-      .map((line) => line.split("|").map((cell) => cell.trim()));
-    return groupBy(rows, ([word = ""]) => word.replace(OTHER_SENSES, ""));
-  });
+/** The cells of each line of a list, but for blank lines and # comments. */
+export function readRows(file: string): string[][] {
+  return readFileSync(file, "utf8")
+    .split("\n")
+    .filter((line) => line.trim() && !line.startsWith("#"))
+    .map((line) => line.split("|").map((cell) => cell.trim()));
+}
+
+/** Reads a language's `core-words.txt`: word | part of speech | base form | English | Spanish. */
+export function openCoreWords(folder: string): (word: string) => CoreWord | undefined {
+  const load = once(() =>
+    groupBy(readRows(path.join(folder, "core-words.txt")), ([word = ""]) =>
+      word.replace(OTHER_SENSES, "")
+    )
+  );
 
   return (word) => {
     const rows = load().get(word) ?? load().get(word.toLowerCase());

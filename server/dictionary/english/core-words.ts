@@ -1,6 +1,6 @@
-import { openFunctionWords, type FunctionWord } from "../function-words";
+import { openCoreWords, type CoreWord } from "../core-words";
 
-const listedWord = openFunctionWords(__dirname);
+const listedWord = openCoreWords(__dirname);
 
 const LONG_FORMS = Object.entries({
   "n't": ["not"],
@@ -12,10 +12,10 @@ const LONG_FORMS = Object.entries({
   "'ll": ["will"],
 });
 
-function contraction(word: string): FunctionWord | undefined {
+function contraction(word: string): CoreWord | undefined {
   const [ending, longForms = []] = LONG_FORMS.find(([short]) => word.endsWith(short)) ?? [];
   const host = ending && word.slice(0, -ending.length);
-  if (!host || !listedWord(host)) {
+  if (!host || listedWord(host)?.hasOtherSenses !== false) {
     return undefined;
   }
   const senses = longForms
@@ -28,7 +28,7 @@ function contraction(word: string): FunctionWord | undefined {
   return { senses, hasOtherSenses: false };
 }
 
-/** A listed function word, or a contraction of one. */
-export function functionWord(term: string): FunctionWord | undefined {
+/** A listed word, or a contraction of one. */
+export function coreWord(term: string): CoreWord | undefined {
   return listedWord(term) ?? contraction(term.toLowerCase());
 }
