@@ -63,6 +63,11 @@ test("reads one column to its foot before the next", async () => {
   expect(sentencesOf(result)).toEqual([ENGLISH, second]);
 });
 
+test("reads a list of single words, each as its own sentence", async () => {
+  const words = ["año", "sueño", "árbol", "mesa", "camión"];
+  expect(sentencesOf(await scan({ text: words.join("\n"), lang: "es", turn: 3 }))).toEqual(words);
+});
+
 test("a blank page has no words", async () => {
   const result = await scan({ text: "", lang: "en", shadow: true, turn: 4 }, "auto");
   expect(result).toMatchObject({ tokens: [], hardToRead: false });

@@ -35,19 +35,6 @@ export function lineLength({ spine }: TextLine): number {
   return sum(segments(spine).map(([from, to]) => distance(from, to)));
 }
 
-/**
- * The direction that the strokes mostly lie in, whichever way each was drawn, between -45° and
- * 135°: rightward for rows and downward for columns.
- */
-export function mainDirection(strokes: readonly [Point, Point][]): number {
-  // Doubling the angles makes opposite strokes add up instead of cancelling.
-  const doubled = strokes.map(([from, to]) =>
-    rotate({ x: distance(from, to), y: 0 }, 2 * Math.atan2(to.y - from.y, to.x - from.x))
-  );
-  const angle = Math.atan2(sum(doubled.map(({ y }) => y)), sum(doubled.map(({ x }) => x))) / 2;
-  return angle < -Math.PI / 4 ? angle + Math.PI : angle;
-}
-
 /** The direction that the lines run in, from their starts to their ends. */
 export function heading(lines: readonly TextLine[]): number {
   const strokes = lines.flatMap(({ spine }) => segments(spine));
@@ -67,4 +54,8 @@ export function crossings(path: readonly Point[], x: number): number[] {
   return segments(path)
     .filter(([from, to]) => from.x <= x !== to.x <= x)
     .map(([from, to]) => from.y + ((to.y - from.y) * (x - from.x)) / (to.x - from.x));
+}
+
+export function usualThickness(lines: TextLine[]): number {
+  return median(lines.map(({ thickness }) => thickness));
 }
