@@ -19,6 +19,8 @@ interface NotebookParts {
 }
 
 export async function openNotebook({ connection, clock, newId }: NotebookParts): Promise<Notebook> {
+  // A browser pays for each write to a file, so pages are large and scratch data stays in memory.
+  await connection.execAsync("PRAGMA page_size = 16384; PRAGMA temp_store = MEMORY");
   // The cache (32 MB) holds a full account's indexes, which keeps search off the disk.
   await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA cache_size = -32000");
   await migrate(connection);

@@ -23,13 +23,15 @@ async function upsert(transaction: Transaction, table: TableName, rows: object[]
     ...(isWords ? [KEEP_PROGRESS] : []),
     "unsent = iif(excluded.unsent, unsent + 1, 0)",
   ];
+  // Read straight from json_each, each row would be written out and parsed again for every column.
   await transaction.query(
-    `INSERT INTO ${table} (${columns.join(", ")}, unsent)
+    `WITH saved AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${table} (${columns.join(", ")}, unsent)
      SELECT ${columns.map((name) => `value ->> '${name}'`).join(", ")}, ?
-     FROM json_each(?) WHERE true
+     FROM saved WHERE true
      ON CONFLICT (id) DO UPDATE SET ${updates.join(", ")}`,
-    Number(origin === "device"),
-    JSON.stringify(rows)
+    JSON.stringify(rows),
+    Number(origin === "device")
   );
   transaction.announce(isWords ? "words" : "library");
   if (origin === "device") {
