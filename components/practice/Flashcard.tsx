@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { RADIUS, SPACE } from "@/constants/layout";
+import { RADIUS, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import type { MeaningLanguage } from "@/domain/languages";
 import { readingLanguage, spokenText } from "@/domain/pronunciation";
 import type { Word } from "@/domain/records";
@@ -19,6 +19,8 @@ import { partOfSpeechLabel } from "../word/part-of-speech";
 /** Texts longer than these are set smaller. */
 const SHORT_TERM = 12;
 const SHORT_MEANING = 60;
+/** So is every term on a screen that large type makes narrower than this. */
+const NARROW_SCREEN = 300;
 
 interface FlashcardProps {
   word: Word;
@@ -31,9 +33,11 @@ interface FlashcardProps {
 }
 
 function Term({ word, revealed }: FlashcardProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsLarge = word.term.length <= SHORT_TERM && width / fontScale >= NARROW_SCREEN;
   return (
     <>
-      <Text variant={word.term.length > SHORT_TERM ? "title" : "display"} lang={word.lang} centered>
+      <Text variant={fitsLarge ? "display" : "title"} lang={word.lang} centered>
         {word.term}
       </Text>
       {/* The line is kept while empty, so that the term stands still when the reading joins it. */}
@@ -67,16 +71,18 @@ export function Flashcard(props: FlashcardProps) {
   const { word, direction, revealed, onReveal, speak } = props;
   const asksByTerm = direction === "termToMeaning" || word.meaning === null;
   const example = word.sentence ?? word.examples[0];
+  // Room for a usual answer is kept from the start, so that revealing it moves nothing.
+  const lines = [styles.lines, { minHeight: asksByTerm ? 112 : 156 }];
 
   return (
     <Card style={styles.card}>
-      <View style={styles.question}>
+      <View style={[styles.question, speak !== undefined && styles.belowSpeaker]}>
         {asksByTerm ? <Term {...props} /> : <Meaning {...props} />}
       </View>
       <Hairline />
       <View aria-live="polite" style={styles.answer}>
         {revealed ? (
-          <Appear rise={SPACE.small} style={styles.lines}>
+          <Appear rise={SPACE.small} style={lines}>
             {asksByTerm ? <Meaning {...props} /> : <Term {...props} />}
             {word.partOfSpeech !== null && (
               <Text variant="italic" tone="muted" centered>
@@ -90,9 +96,11 @@ export function Flashcard(props: FlashcardProps) {
             )}
           </Appear>
         ) : (
-          <Text aria-hidden variant="italic" tone="muted" centered style={styles.invitation}>
-            {t("tutorial.flashcard.reveal")}
-          </Text>
+          <View aria-hidden style={lines}>
+            <Text variant="italic" tone="muted" centered>
+              {t("tutorial.flashcard.reveal")}
+            </Text>
+          </View>
         )}
       </View>
       {!revealed && (
@@ -120,15 +128,14 @@ const styles = StyleSheet.create({
   question: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingTop: SPACE.huge,
-    paddingBottom: SPACE.medium,
-    paddingHorizontal: 44,
+    paddingTop: SPACE.wide,
+    paddingBottom: SPACE.small,
+    paddingHorizontal: SPACE.medium,
   },
-  // Tall enough for a usual answer, so that revealing it moves nothing.
-  answer: { flexGrow: 1, minHeight: 148, justifyContent: "center", padding: SPACE.large },
-  lines: { gap: 2 },
+  belowSpeaker: { paddingTop: TOUCH_TARGET },
+  answer: { flexGrow: 1, justifyContent: "center", padding: SPACE.medium },
+  lines: { justifyContent: "center", gap: 2 },
   example: { marginTop: SPACE.small },
-  invitation: { paddingBottom: SPACE.small },
   cover: { position: "absolute", inset: 0, borderRadius: RADIUS.card, outlineOffset: -3 },
   speaker: { position: "absolute", top: SPACE.tiny, right: SPACE.tiny },
 });

@@ -8,7 +8,6 @@ import { printedWords, SAMPLES } from "@/domain/tutorial/lesson";
 import { useRoom } from "@/hooks/tutorial/useRoom";
 import { ThemeContext } from "@/hooks/useTheme";
 
-import { Marker } from "../note/Marker";
 import { Label } from "../ui/Section";
 import { Text } from "../ui/Text";
 import { FocusFrame } from "./FocusFrame";
@@ -27,6 +26,7 @@ export function BookPage({ lang, marked, onPrint }: BookPageProps) {
   const { t } = useTranslation();
   const { isCompact } = useRoom();
   const { chapter, title, opening, rest } = SAMPLES[lang];
+  const isSpaced = usesLatinScript(lang);
   const print = { lang, allowFontScaling: false };
 
   return (
@@ -47,14 +47,17 @@ export function BookPage({ lang, marked, onPrint }: BookPageProps) {
                 </Text>
               </View>
             )}
-            <View style={[styles.opening, usesLatinScript(lang) && styles.spaced]}>
+            <View style={[styles.opening, isSpaced && styles.spacedLine]}>
               {printedWords(lang).map(({ printed, term }, place) => (
-                <View key={place} collapsable={false} ref={(view) => onPrint(term, view)}>
-                  <Marker on={marked.includes(term)}>
-                    <Text {...print} variant={isCompact ? "detail" : "lead"}>
-                      {printed}
-                    </Text>
-                  </Marker>
+                <View
+                  key={place}
+                  collapsable={false}
+                  ref={(view) => onPrint(term, view)}
+                  style={[isSpaced && styles.spacedWord, marked.includes(term) && styles.marked]}
+                >
+                  <Text {...print} variant={isCompact ? "detail" : "lead"}>
+                    {printed}
+                  </Text>
                 </View>
               ))}
               <View style={styles.lastLine} />
@@ -113,8 +116,10 @@ const styles = StyleSheet.create({
     backgroundColor: PHOTO.paper,
   },
   head: { alignItems: "center", marginBottom: SPACE.small },
-  opening: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
-  spaced: { columnGap: 6 },
+  opening: { flexDirection: "row", flexWrap: "wrap", rowGap: 2 },
+  spacedLine: { justifyContent: "space-between", columnGap: 1, marginHorizontal: -2 },
+  spacedWord: { paddingHorizontal: 2 },
+  marked: { borderRadius: 5, backgroundColor: PHOTO.marker },
   // Takes up the slack, so that the last line alone is not justified.
   lastLine: { flexGrow: 1 },
   rest: { textAlign: "justify" },

@@ -25,15 +25,15 @@ interface CardFrameProps {
   card: TutorialCard;
   hint: string;
   isPraise: boolean;
-  /** Controls that belong with the headline. */
-  choices?: ReactNode;
+  /** Goes with the headline, which in landscape has a column of its own. */
+  aside?: ReactNode;
   /** Brings the foot of the card into view, for when the next thing to touch is there. */
   showsFoot?: boolean;
   children: ReactNode;
 }
 
 /** A headline, one sentence and a hint around a working piece of the app. */
-export function CardFrame({ card, hint, isPraise, choices, showsFoot, children }: CardFrameProps) {
+export function CardFrame({ card, hint, isPraise, aside, showsFoot, children }: CardFrameProps) {
   const { t } = useTranslation();
   const { isLandscape, isCompact, isCramped } = useRoom();
   const theme = useTheme();
@@ -48,21 +48,22 @@ export function CardFrame({ card, hint, isPraise, choices, showsFoot, children }
 
   const hintLine = <Hint text={hint} isPraise={isPraise} />;
   const pinsHint = !isLandscape && !isCramped;
+  const compactHeadline = isLandscape ? "title" : "heading";
   const introduction = (
     <>
       <View style={styles.words}>
-        <Text role="heading" aria-level={2} variant={isCompact ? "heading" : "display"}>
+        <Text role="heading" aria-level={2} variant={isCompact ? compactHeadline : "display"}>
           {t(`tutorial.${card}.title`)}
         </Text>
         <Text variant={isCompact ? "detail" : "body"} tone="muted">
           {t(`tutorial.${card}.sentence`)}
         </Text>
       </View>
-      {choices}
+      {aside}
       {!pinsHint && hintLine}
     </>
   );
-  const content = [styles.content, isCompact && styles.compact];
+  const content = [styles.content, isCompact && styles.compact, isLandscape && styles.belowNext];
 
   return (
     <View style={[styles.frame, isLandscape && styles.columns]}>
@@ -99,6 +100,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.large,
   },
   compact: { gap: SPACE.small, paddingTop: 0 },
+  belowNext: { paddingTop: SPACE.small },
   words: { gap: 2, paddingHorizontal: SPACE.tiny, paddingBottom: SPACE.tiny },
   pinned: { alignItems: "center", paddingHorizontal: SPACE.medium },
   fade: { top: -SPACE.medium, right: 0, left: 0, height: SPACE.medium },

@@ -5,6 +5,7 @@ import type { MeaningLanguage } from "@/domain/languages";
 import type { Word } from "@/domain/records";
 import { editWord } from "@/domain/words";
 
+import { joinFacts } from "../library/summaries";
 import { Sheet } from "../sheets/Sheet";
 import { Card } from "../ui/Card";
 import { EntryPart } from "../word/EntryPart";
@@ -29,7 +30,7 @@ export function MeaningSheet({ word, lang, onChange, onClose }: MeaningSheetProp
   }
 
   return (
-    <Sheet title={word.term} onClose={onClose}>
+    <Sheet title={joinFacts(word.term, word.reading)} onClose={onClose}>
       <Card>
         <EntryPart title={t("fields.meaning")} source={edited.fieldSources.meaning}>
           <TextEditor

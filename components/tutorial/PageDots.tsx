@@ -23,7 +23,7 @@ export function PageDots({ index, position, onTurn }: PageDotsProps) {
   const theme = useTheme();
   const names = TUTORIAL_CARDS.map((card) => cardName(t, card));
   const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: position.get() * TOUCH_TARGET }],
+    transform: [{ translateX: `${100 * position.get()}%` }],
   }));
   useAnnouncement(names[index] ?? "");
 
@@ -42,7 +42,9 @@ export function PageDots({ index, position, onTurn }: PageDotsProps) {
             <View style={[styles.dot, { borderColor: theme.muted }]} />
           </Touchable>
         ))}
-        <Animated.View style={[styles.current, { backgroundColor: theme.accent }, slide]} />
+        <Animated.View style={[styles.slider, slide]}>
+          <View style={[styles.current, { backgroundColor: theme.accent }]} />
+        </Animated.View>
       </View>
       <Text role="status" style={styles.unseen}>
         {names[index]}
@@ -52,13 +54,13 @@ export function PageDots({ index, position, onTurn }: PageDotsProps) {
 }
 
 const DOT = 8;
-const CURRENT_WIDTH = 22;
 
 const styles = StyleSheet.create({
   // The outer targets reach into their surroundings, which leaves room for Next on a small phone.
-  frame: { flexGrow: 0.4, alignItems: "center", marginHorizontal: -SPACE.small },
-  dots: { flexDirection: "row", alignItems: "center" },
+  frame: { flexGrow: 0.4, flexShrink: 1, alignItems: "center", marginHorizontal: -SPACE.small },
+  dots: { maxWidth: "100%", flexDirection: "row", alignItems: "center" },
   target: {
+    flexShrink: 1,
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
     alignItems: "center",
@@ -67,13 +69,12 @@ const styles = StyleSheet.create({
     outlineOffset: -3,
   },
   dot: { width: DOT, height: DOT, borderWidth: 1, borderRadius: RADIUS.pill },
-  current: {
+  slider: {
     position: "absolute",
-    left: (TOUCH_TARGET - CURRENT_WIDTH) / 2,
-    width: CURRENT_WIDTH,
-    height: DOT,
-    borderRadius: RADIUS.pill,
+    width: `${100 / TUTORIAL_CARDS.length}%`,
+    alignItems: "center",
     pointerEvents: "none",
   },
+  current: { width: 22, height: DOT, borderRadius: RADIUS.pill },
   unseen: { position: "absolute", width: 1, height: 1, overflow: "hidden", opacity: 0 },
 });

@@ -19,6 +19,15 @@ const TURNING_POINT = 0.25;
 const DRAG_PAST_END = 0.25;
 const SPRING = { mass: 1, stiffness: 260, damping: 30, overshootClamping: true };
 
+/** A mouse's swipe ends in a click on whatever it dragged along. */
+function ignoreClickAtRelease() {
+  if (Platform.OS === "web") {
+    const ignore = (event: Event) => event.stopPropagation();
+    document.addEventListener("click", ignore, true);
+    setTimeout(() => document.removeEventListener("click", ignore, true));
+  }
+}
+
 interface PagerProps {
   index: number;
   /** Follows the finger between whole pages. */
@@ -54,6 +63,7 @@ export function Pager({ index, position, onTurn, children }: PagerProps) {
       const step = wasReleased && Math.abs(travel) > TURNING_POINT ? Math.sign(travel) : 0;
       const next = clamp(index + step, 0, lastIndex);
       position.set(withSpring(next, SPRING));
+      scheduleOnRN(ignoreClickAtRelease);
       scheduleOnRN(onTurn, next);
     });
 

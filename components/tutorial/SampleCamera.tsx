@@ -39,7 +39,6 @@ export function SampleCamera({
   return (
     <Card style={styles.viewfinder}>
       <View style={[styles.photo, isScanned && styles.aboveChips]}>
-        {" "}
         <BookPage
           lang={lang}
           marked={isScanned ? selected : []}
@@ -48,7 +47,7 @@ export function SampleCamera({
       </View>
       {isScanned ? (
         <>
-          <Flash color={PHOTO.shutter} strength={0.85} />
+          <Flash color={PHOTO.shutter} strength={0.6} />
           <View style={styles.chips}>
             <Appear
               rise={SPACE.huge}
@@ -76,7 +75,7 @@ export function SampleCamera({
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { flexGrow: 1, minHeight: 200, justifyContent: "flex-end", paddingTop: 72 },
+  viewfinder: { flexGrow: 1, minHeight: 200, justifyContent: "flex-end", paddingTop: 76 },
   photo: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
   // Or its dark edge would show around the rounded corners.
   aboveChips: { bottom: RADIUS.card },

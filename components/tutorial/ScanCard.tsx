@@ -33,7 +33,7 @@ export function ScanCard({ lesson, onTried }: CardProps) {
       card="scan"
       hint={t(`tutorial.scan.hints.${reached.step}`)}
       isPraise={reached.step === "chosen"}
-      choices={<LanguageChoices lesson={lesson} />}
+      aside={<LanguageChoices lesson={lesson} />}
       showsFoot={reached.step !== "shoot"}
     >
       <SampleCamera

@@ -1,8 +1,8 @@
-import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { TutorialCard } from "@/domain/tutorial/lesson";
+import { useHasLasted } from "@/hooks/useHasLasted";
 
 import { cardName } from "./card-name";
 import type { CardProps } from "./CardFrame";
@@ -13,6 +13,9 @@ import { TestCard } from "./TestCard";
 
 const CARDS = { scan: ScanCard, notes: NotesCard, hide: HideCard, test: TestCard };
 
+/** The first thing on screen does not wait for the three cards that are out of sight. */
+const HEAD_START = 100;
+
 interface TutorialPageProps extends Omit<CardProps, "onTried"> {
   card: TutorialCard;
   onTried: (card: TutorialCard) => void;
@@ -22,8 +25,7 @@ interface TutorialPageProps extends Omit<CardProps, "onTried"> {
 export function TutorialPage({ card, lesson, isOpen, onTried }: TutorialPageProps) {
   const { t } = useTranslation();
   const Content = CARDS[card];
-  // The first thing on screen does not wait for the three cards that are out of sight.
-  const hasDrawnOnce = useDeferredValue(true, false);
+  const isDrawn = useHasLasted(HEAD_START) || isOpen;
 
   return (
     <View
@@ -34,7 +36,7 @@ export function TutorialPage({ card, lesson, isOpen, onTried }: TutorialPageProp
       collapsable={false}
       style={styles.page}
     >
-      {(isOpen || hasDrawnOnce) && (
+      {isDrawn && (
         // Another language starts each card afresh, but for the one where it is being chosen.
         <Content
           key={card === "scan" ? card : lesson.studyLang}

@@ -4,6 +4,7 @@ export const PHOTO = {
   cover: "#6E3F2C",
   edges: "#D9CDAE",
   paper: "#F6EEDA",
+  marker: "#F3DC86",
   shadow: "#1D1A12",
   shutter: "#FFFFFF",
 };
