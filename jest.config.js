@@ -1,4 +1,5 @@
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+const modulePathIgnorePatterns = ["<rootDir>/.cache", "<rootDir>/dist"];
 
 // Packages that ship ES modules only, which jest 29 cannot load untransformed.
 const moduleOnlyPackages = [
@@ -18,6 +19,10 @@ const moduleOnlyPackages = [
   "react-redux",
 ];
 
+const reactNativePackages = ["@?(expo|react-native)[^/]*", "standard-navigation"];
+
+const allBut = (packages) => `/node_modules/(?!(${packages.join("|")})/)`;
+
 /** @type {import("jest").Config} */
 module.exports = {
   testTimeout: 60_000,
@@ -26,10 +31,29 @@ module.exports = {
       displayName: "core",
       testEnvironment: "node",
       testMatch: ["<rootDir>/**/__tests__/**/*.test.ts"],
-      modulePathIgnorePatterns: ["<rootDir>/.cache", "<rootDir>/dist"],
+      modulePathIgnorePatterns,
       moduleNameMapper,
       transform: { "\\.m?[jt]sx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
-      transformIgnorePatterns: [`/node_modules/(?!(${moduleOnlyPackages.join("|")})/)`],
+      transformIgnorePatterns: [allBut(moduleOnlyPackages)],
     },
+    ...["ios", "android"].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ["<rootDir>/test/phone/*.test.tsx"],
+      modulePathIgnorePatterns,
+      moduleNameMapper,
+      resolver: "react-native-worklets/jest/resolver.js",
+      setupFiles: [
+        "react-native-gesture-handler/jestSetup.js",
+        "<rootDir>/test/phone/native-modules.ts",
+      ],
+      transform: {
+        "\\.[jt]sx?$": [
+          "babel-jest",
+          { presets: ["babel-preset-expo"], caller: { name: "metro", platform } },
+        ],
+      },
+      transformIgnorePatterns: [allBut([...moduleOnlyPackages, ...reactNativePackages])],
+    })),
   ],
 };

@@ -19,7 +19,7 @@ export async function createDisk(): Promise<Database> {
   return new (await engine).Database();
 }
 
-function connect(disk: Database): Connection {
+export function connect(disk: Database): Connection {
   return {
     execAsync: async (source) => void disk.exec(source),
     async getAllAsync<Row>(source: string, parameters: SqlValue[]) {
