@@ -9,7 +9,7 @@ import { useAppSelector } from "./useStore";
 
 /** A word's place in the list that it was opened from, or else in its whole note. */
 export function useNeighbours(word: Word) {
-  const browsed = useAppSelector((state) => state.browsing);
+  const browsed = useAppSelector((state) => state.browsing.wordIds);
   const sort = useAppSelector((state) => state.preferences.wordSort);
   const isBrowsed = browsed.includes(word.id);
   const { data: page } = useNotePageQuery(isBrowsed ? skipToken : word.noteId);

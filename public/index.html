@@ -21,9 +21,15 @@
       }
       #root {
         display: flex;
+        /* A hidden toast lies below the window, where focus must not be able to scroll. */
+        overflow: clip;
       }
       :lang(ko) {
         word-break: keep-all;
+      }
+      :lang(ja),
+      :lang(zh) {
+        word-break: normal;
       }
     </style>
   </head>

@@ -36,7 +36,6 @@ export function OpenNote({ note, words, startsAdding }: NotePage & { startsAddin
   const selection = useSelection();
   const progress = useFillProgress(words);
   const [isAdding, setIsAdding] = useState(startsAdding && words.length === 0);
-  const [addedId, setAddedId] = useState<string>();
   useDismissKey(useIsFocused() && selection.ids ? selection.end : null);
 
   const hasWords = words.length > 0;
@@ -102,13 +101,10 @@ export function OpenNote({ note, words, startsAdding }: NotePage & { startsAddin
           arrangement={view.arrangement}
           hide={view.hide}
           selection={selection}
-          revealId={addedId}
         />
       )}
       {selection.ids && <SelectionTray note={note} words={selected} onActed={selection.end} />}
-      {!selection.ids && isAdding && (
-        <QuickAdd note={note} onAdded={setAddedId} onClose={() => setIsAdding(false)} />
-      )}
+      {!selection.ids && isAdding && <QuickAdd note={note} onClose={() => setIsAdding(false)} />}
       {!selection.ids && !isAdding && hasWords && (
         <>
           <FillNotice inset words={words}>

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type TextInput } from "react-native";
 
 import { SPACE } from "@/constants/layout";
-import { addWords } from "@/database/placement";
 import { usesLatinScript } from "@/domain/languages";
 import type { Note } from "@/domain/records";
 import { useNotesWithWordQuery } from "@/store/views/notebook";
@@ -15,16 +14,15 @@ import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
 import { textError } from "../ui/text-error";
 import { Tray } from "../ui/Tray";
-import { describePlacement, placeWords } from "./placing";
+import { addAndReveal, describePlacement } from "./placing";
 
 interface QuickAddProps {
   note: Note;
-  onAdded: (wordId: string) => void;
   onClose: () => void;
 }
 
 /** Type, Enter, next word: the keyboard stays open throughout. */
-export function QuickAdd({ note, onAdded, onClose }: QuickAddProps) {
+export function QuickAdd({ note, onClose }: QuickAddProps) {
   const { t } = useTranslation();
   const termInput = useRef<TextInput>(null);
   const [term, setTerm] = useState("");
@@ -53,12 +51,11 @@ export function QuickAdd({ note, onAdded, onClose }: QuickAddProps) {
     // The fields empty before the write, or they would swallow the start of the next word.
     setTerm("");
     setMeaning("");
-    const result = await placeWords(addWords, note.id, [{ term, meaning, lang: note.lang }]);
+    const result = await addAndReveal(note.id, [{ term, meaning, lang: note.lang }]);
     const added = result?.placed[0];
     const isDuplicate = Boolean(result?.duplicates.length);
     if (added) {
       setLast({ term, outcome: t("quickAdd.added", { term: added.term }) });
-      onAdded(added.id);
     } else if (result) {
       setLast({
         term,

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   headword: { flexDirection: "row", alignItems: "flex-end", gap: SPACE.medium },
   reading: { flexShrink: 1, marginBottom: 1 },
   meaning: { textAlign: "left" },
-  mask: { width: 132, marginVertical: MASK_MARGIN, borderRadius: RADIUS.small },
+  mask: { width: 132, maxWidth: "100%", marginVertical: MASK_MARGIN, borderRadius: RADIUS.small },
 });

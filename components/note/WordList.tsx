@@ -7,8 +7,9 @@ import { hasLongMeanings, type HideMode, type NoteView } from "@/domain/note-vie
 import type { Note } from "@/domain/records";
 import { usePeek } from "@/hooks/usePeek";
 import type { Selection } from "@/hooks/useSelection";
-import { useSettings } from "@/hooks/useStore";
+import { useAppDispatch, useAppSelector, useSettings } from "@/hooks/useStore";
 import { tap } from "@/services/device/haptics";
+import { browsingChanged } from "@/store/browsing";
 
 import { CardList } from "../ui/CardList";
 import { openWord, removeWords, retry, toggleHighlight } from "./word-actions";
@@ -20,18 +21,18 @@ interface WordListProps {
   arrangement: NoteView;
   hide: HideMode;
   selection: Selection;
-  /** A word to bring into view once it is in the list. */
-  revealId?: string;
 }
 
 const deleteOne = (word: TrackedWord) => removeWords([word]);
 const retryOne = (word: TrackedWord) => retry([word]);
 
-export function WordList({ note, words, arrangement, hide, selection, revealId }: WordListProps) {
+export function WordList({ note, words, arrangement, hide, selection }: WordListProps) {
   const { t } = useTranslation();
   const { nativeLang } = useSettings();
   const list = useRef<LegendListRef>(null);
-  const revealedId = useRef<string>(undefined);
+  const dispatch = useAppDispatch();
+  const addedId = useAppSelector((state) => state.browsing.addedId);
+  const addedIndex = words.findIndex(({ id }) => id === addedId);
   const [peekedId, peek] = usePeek();
   const [meaningLines] = useState(() =>
     note.lang === nativeLang || hasLongMeanings(words) ? 2 : 1
@@ -42,13 +43,11 @@ export function WordList({ note, words, arrangement, hide, selection, revealId }
   }, [arrangement.filter, arrangement.sort, arrangement.query]);
 
   useEffect(() => {
-    const index =
-      revealId === revealedId.current ? -1 : words.findIndex(({ id }) => id === revealId);
-    if (index >= 0) {
-      revealedId.current = revealId;
-      void list.current?.scrollToIndex({ index, animated: false });
+    if (addedIndex >= 0) {
+      void list.current?.scrollToIndex({ index: addedIndex, animated: false });
+      dispatch(browsingChanged({ addedId: null }));
     }
-  }, [revealId, words]);
+  }, [addedIndex, dispatch]);
 
   const hiddenIn = (word: TrackedWord) => (`${hide} ${word.id}` === peekedId ? "off" : hide);
 

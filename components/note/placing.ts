@@ -17,6 +17,8 @@ import type { Note, Word } from "@/domain/records";
 import { sequelTitle } from "@/domain/titles";
 import type { WordDraft } from "@/domain/words";
 import { offerUndo, showToast } from "@/services/device/toast";
+import { browsingChanged } from "@/store/browsing";
+import { store } from "@/store/store";
 import { workspace, writeNotebook } from "@/store/workspace";
 
 import { pickNote } from "../library/NotePicker";
@@ -54,7 +56,7 @@ async function placeOverflow<Item>(place: Place<Item>, noteId: string, first: Pl
 }
 
 /** Puts words in a note, and any that do not fit in a new one if the learner agrees. */
-export async function placeWords<Item>(
+async function placeWords<Item>(
   place: Place<Item>,
   noteId: string,
   items: readonly Item[]
@@ -96,9 +98,16 @@ function takeBack(words: Word[]) {
   return writeNotebook((transaction) => deleteWords(transaction, idsOf(words)));
 }
 
-/** Adds words and reports in a toast. Resolves with null when the write failed. */
-export async function addToNote(noteId: string, drafts: WordDraft[]) {
+/** Adds words, and has the note scroll to them. Resolves with null when the write failed. */
+export async function addAndReveal(noteId: string, drafts: WordDraft[]) {
   const result = await placeWords(addWords, noteId, drafts);
+  store.dispatch(browsingChanged({ addedId: result?.placed[0]?.id ?? null }));
+  return result;
+}
+
+/** Adds words and reports in a toast that offers Undo. */
+export async function addToNote(noteId: string, drafts: WordDraft[]) {
+  const result = await addAndReveal(noteId, drafts);
   report("added", result, takeBack);
   return result;
 }

@@ -9,7 +9,7 @@ import { refillKind } from "@/domain/enrichment";
 import type { Word } from "@/domain/records";
 import { revertEntry } from "@/domain/words";
 import { offerUndo, showToast } from "@/services/device/toast";
-import { listBrowsed } from "@/store/browsing";
+import { browsingChanged } from "@/store/browsing";
 import { store } from "@/store/store";
 import { writeNotebook, writeWithUndo } from "@/store/workspace";
 
@@ -18,7 +18,7 @@ import { restoreToNote } from "./placing";
 
 /** `list` is what Previous and Next walk through; an empty one stands for the word's whole note. */
 export function openWord(id: string, list: Word[]) {
-  store.dispatch(listBrowsed(idsOf(list)));
+  store.dispatch(browsingChanged({ wordIds: idsOf(list) }));
   router.navigate(`/word/${id}`);
 }
 

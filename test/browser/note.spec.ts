@@ -234,3 +234,11 @@ test("a deleted word that its note has again is restored to another note", async
   await openRow(page, "Other");
   await expect(row(page, "bank")).toContainText("shore");
 });
+
+test("a word added to a long note comes into view", async ({ page, server }) => {
+  await startInNote(page, server, { words: numberedTerms(300) });
+  await press(page, "Add words");
+  await openRow(page, "Add a word");
+  await typeWords(page, "leaf");
+  await expect(row(page, "leaf")).toBeInViewport();
+});
