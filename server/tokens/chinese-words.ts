@@ -10,15 +10,20 @@ const LONGEST_WORD = 8;
 
 type Word = Pick<Occurrence, "text" | "reading">;
 
-/** The words of a sentence, with their pinyin. */
-export async function chineseWords(sentence: string): Promise<Occurrence[]> {
-  const segments = locate(await segmentChinese(sentence)).filter(isWord);
-  const words = await Promise.all(
-    segments.map(async ({ text, tag, index }) =>
-      (await divide(text, tag)).map((word) => ({ ...word, sentence, index }))
-    )
-  );
-  return words.flat().filter(isWord);
+/** The words of a page, with their pinyin. */
+export async function chineseWords(sentences: string[]): Promise<Occurrence[]> {
+  const seen = new Set<string>();
+  const words: Occurrence[] = [];
+  // One look-up at a time, so that other learners' look-ups do not queue behind a whole page.
+  for (const sentence of sentences) {
+    for (const { text, tag, index } of locate(await segmentChinese(sentence)).filter(isWord)) {
+      if (!seen.has(text)) {
+        seen.add(text);
+        words.push(...(await divide(text, tag)).map((word) => ({ ...word, sentence, index })));
+      }
+    }
+  }
+  return words.filter(isWord);
 }
 
 function isWord({ text }: Word): boolean {
@@ -29,7 +34,7 @@ function isWord({ text }: Word): boolean {
 async function divide(segment: string, tag: string): Promise<Word[]> {
   const words = await dictionaryWords(segment);
   // It takes many a phrase for a name, but a real one seldom starts with a longer word.
-  const isName = NAME.test(tag) && words.length > 1 && words[0]?.text.length === 1;
+  const isName = NAME.test(tag) && segment.length <= LONGEST_WORD && words[0]?.text.length === 1;
   return isName ? [await find(segment)] : words;
 }
 

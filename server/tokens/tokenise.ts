@@ -1,4 +1,4 @@
-import { usesLatinScript, type StudyLanguage } from "@/domain/languages";
+import type { StudyLanguage } from "@/domain/languages";
 import { LIMITS } from "@/domain/limits";
 import type { ScanToken } from "@/domain/scan";
 import { textProblem } from "@/domain/text";
@@ -12,10 +12,14 @@ import { unwrap } from "./unwrap";
 /** The words of a page. One line break is a wrapped line, and a blank line ends a paragraph. */
 export async function tokenise(text: string, lang: StudyLanguage): Promise<ScanToken[]> {
   const sentences = splitSentences(await unwrap(text, lang), lang);
-  const words = usesLatinScript(lang)
-    ? await latinWords(sentences, lang)
-    : (await Promise.all(sentences.map(lang === "ja" ? japaneseWords : chineseWords))).flat();
-  return toTokens(words, lang);
+  return toTokens(await wordsOf(sentences, lang), lang);
+}
+
+async function wordsOf(sentences: string[], lang: StudyLanguage): Promise<Occurrence[]> {
+  if (lang === "ja") {
+    return (await Promise.all(sentences.map(japaneseWords))).flat();
+  }
+  return lang === "zh" ? chineseWords(sentences) : latinWords(sentences, lang);
 }
 
 /** Keeps the first occurrence of each word that can be saved, up to the limit for a page. */

@@ -20,7 +20,8 @@ export interface Reading {
 
 const BORDER = 8;
 const SHORT_LINE = 10 * LINE_HEIGHT;
-const SECOND_TRY_BELOW = 80;
+const SECOND_TRY_BELOW = 92;
+const FAILED_BELOW = 60;
 const TESSERACT_MODELS = { en: "eng", es: "spa", ja: "jpn", jaVertical: "jpn_vert" } as const;
 
 export type Model = keyof typeof TESSERACT_MODELS | "zh";
@@ -60,7 +61,8 @@ async function startTesseract(code: string, threads: number): Promise<Scheduler>
         langPath: path.join(folder, "4.0.0_best_int"),
         cacheMethod: "none",
       });
-      await worker.setParameters({ debug_file: "/dev/null" });
+      // Strips are already dark on light, and Tesseract's notes on them would fill the server's log.
+      await worker.setParameters({ tessedit_do_invert: "0", debug_file: "/dev/null" });
       scheduler.addWorker(worker);
     })
   );
@@ -71,23 +73,25 @@ async function readWithTesseract(
   scheduler: Scheduler,
   { pixels, width, height }: GreyImage
 ): Promise<Reading> {
-  const image = await sharp(pixels, { raw: { width, height, channels: 1 } })
-    .extend({ top: BORDER, bottom: BORDER, left: BORDER, right: BORDER, background: "white" })
-    .toColourspace("b-w")
-    .png({ compressionLevel: 0 })
-    .toBuffer();
-
-  async function readIn(mode: PSM): Promise<Reading> {
+  async function attempt(mode: PSM, widthScale = 1): Promise<Reading> {
+    const image = await sharp(pixels, { raw: { width, height, channels: 1 } })
+      .resize(Math.ceil(width * widthScale), height, { fit: "fill" })
+      .extend({ top: BORDER, bottom: BORDER, left: BORDER, right: BORDER, background: "white" })
+      .toColourspace("b-w")
+      .png({ compressionLevel: 0 })
+      .toBuffer();
     const options: Partial<RecognizeOptions & WorkerParams> = { tessedit_pageseg_mode: mode };
     const { data } = await scheduler.addJob("recognize", image, options);
     return { text: data.text.trim(), confidence: data.confidence };
   }
 
-  const first = await readIn(PSM.SINGLE_LINE);
-  if (first.confidence >= SECOND_TRY_BELOW || width > SHORT_LINE) {
+  const first = await attempt(PSM.SINGLE_LINE);
+  const hasFailed = first.confidence < FAILED_BELOW;
+  if (first.confidence >= SECOND_TRY_BELOW || (hasFailed && width > SHORT_LINE)) {
     return first;
   }
-  // Tesseract misjudges the baseline of a short line. In raw mode it takes the strip as it is.
-  const second = await readIn(PSM.RAW_LINE);
+  // Tesseract can misjudge the baseline of a short line, which raw mode does not look for. It also
+  // reads some wide characters twice, but seldom the same ones once they are narrower.
+  const second = await (hasFailed ? attempt(PSM.RAW_LINE) : attempt(PSM.SINGLE_LINE, 0.85));
   return second.confidence > first.confidence ? second : first;
 }
