@@ -13,7 +13,14 @@ import { welcome } from "./welcome";
 
 const LOOPBACK = "127.0.0.1";
 
+/** A signal sent to npm alone ends the shell between us, and would leave the ports held. */
+function stopWithParent(): void {
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && process.kill(process.pid), SECOND).unref();
+}
+
 async function main() {
+  stopWithParent();
   const { appPort, lanAddress } = readOptions();
   const host = lanAddress ? "0.0.0.0" : LOOPBACK;
   await freePort(appPort, host).catch(() => {
