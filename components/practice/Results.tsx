@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -6,11 +5,11 @@ import { SPACE } from "@/constants/layout";
 import { startReview } from "@/database/test-sessions";
 import type { TestProgress } from "@/domain/test-session";
 import { useHasLasted } from "@/hooks/useHasLasted";
-import { useAppDispatch, useSettings } from "@/hooks/useStore";
+import { useSettings } from "@/hooks/useStore";
 import { useTask } from "@/hooks/useTask";
-import { listBrowsed } from "@/store/browsing";
 import { writeNotebook } from "@/store/workspace";
 
+import { openWord } from "../note/word-actions";
 import { Appear } from "../ui/Appear";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Row";
@@ -32,7 +31,6 @@ interface ResultsProps {
 
 export function Results({ test, onOpen, onDone }: ResultsProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { nativeLang } = useSettings();
   const isNew = !useHasLasted(DOUBLE_TAP);
   const hasMissed = test.missed.length > 0;
@@ -43,11 +41,6 @@ export function Results({ test, onOpen, onDone }: ResultsProps) {
       onOpen(testId);
     }
   });
-
-  function openWord(id: string) {
-    dispatch(listBrowsed(test.missed.map((word) => word.id)));
-    router.navigate({ pathname: "/word/[id]", params: { id } });
-  }
 
   return (
     <>
@@ -74,7 +67,7 @@ export function Results({ test, onOpen, onDone }: ResultsProps) {
                     )
                   }
                   value=""
-                  onPress={() => openWord(id)}
+                  onPress={() => openWord(id, test.missed)}
                 />
               ))}
             </RowGroup>
