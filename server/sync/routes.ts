@@ -1,3 +1,4 @@
+import compress from "@fastify/compress";
 import type { FastifyInstance } from "fastify";
 import Joi from "joi";
 import { HOUR } from "@/domain/clock";
@@ -47,6 +48,13 @@ function readPush(body: PushBody) {
 }
 
 export async function syncRoutes(server: FastifyInstance, { database, clock }: ServerParts) {
+  // A full account is 40 MB of JSON. Everyday answers are too small to be worth the work.
+  await server.register(compress, {
+    encodings: ["gzip"],
+    threshold: 8 * 1024,
+    globalDecompression: false,
+  });
+
   server.post<{ Body: PushBody }>(
     "/sync/push",
     { bodyLimit: PUSH_BYTES, schema: { body: pushRule } },
