@@ -1,5 +1,5 @@
 import type { AccountSettings, TableName } from "@/domain/records";
-import { TABLE_NAMES, type RecordLists } from "@/domain/sync/wire";
+import { TABLE_NAMES, type RecordLists, type WantedRecord } from "@/domain/sync/wire";
 
 import { unsentSettings } from "./account";
 import { selectRecords } from "./select";
@@ -77,6 +77,22 @@ export async function markSent(transaction: Transaction, counters: Batch["counte
        WHERE (id, unsent) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
       JSON.stringify(counters)
     );
+  }
+}
+
+/** Queues those of the wanted records that this device still has. */
+export async function markWanted(transaction: Transaction, wanted: WantedRecord[]) {
+  for (const table of wanted.length > 0 ? TABLE_NAMES : []) {
+    const marked = await transaction.query(
+      `UPDATE ${table}
+       SET unsent = unsent + 1, updatedAt = max(updatedAt, wanted.value ->> 'updatedAt')
+       FROM json_each(?) AS wanted
+       WHERE ${table}.id = wanted.value ->> 'id' AND deletedAt IS NULL RETURNING 1`,
+      JSON.stringify(wanted)
+    );
+    if (marked.length > 0) {
+      transaction.announce("unsent");
+    }
   }
 }
 

@@ -63,7 +63,11 @@ const RECORD_RULES: Record<TableName, Joi.ObjectSchema<SyncRecord>> = {
     reading: optionalText("reading"),
     partOfSpeech: optionalText("partOfSpeech"),
     meaning: optionalText("meaning"),
-    examples: Joi.array().max(LIMITS.examplesPerWord).items(text("examples")).default([]),
+    examples: Joi.array()
+      .max(LIMITS.examplesPerWord)
+      .items(text("examples").allow(""))
+      .custom((examples: string[]) => examples.filter(Boolean))
+      .default([]),
     sentence: optionalText("sentence"),
     memo: optionalText("memo"),
     highlighted: Joi.boolean().default(false),

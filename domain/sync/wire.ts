@@ -21,9 +21,16 @@ export interface Rejection {
   code: RejectionCode;
 }
 
+/** Purged with a parent that has since come back. A copy stamped `updatedAt` brings it back too. */
+export interface WantedRecord {
+  id: string;
+  updatedAt: Stamp;
+}
+
 /** The pushed records as they are now stored, and whatever else the push changed. */
 export interface PushAnswer extends Changes {
   rejected: Rejection[];
+  wanted: WantedRecord[];
 }
 
 export interface PullAnswer extends Changes {

@@ -6,6 +6,19 @@ import type { Database } from "@/server/database/database";
 import type { Row } from "./tables";
 import { createTree } from "./tree";
 
+const COLUMN_NAMES: (keyof Row)[] = [
+  "kind",
+  "parent_id",
+  "updated_at",
+  "identity_key",
+  "delete_received_at",
+  "merged_into",
+  "purged_with_parent",
+  "content",
+];
+const COLUMNS = sql.raw(COLUMN_NAMES.join());
+const NEW_VALUES = sql.raw(COLUMN_NAMES.map((name) => `excluded.${name}`).join());
+
 /** One account's rows, open for writing. */
 export type Ledger = ReturnType<typeof createLedger>;
 
@@ -30,6 +43,7 @@ function createLedger(database: Database, userId: string, now: number) {
       identity_key: "term" in content && !content.deletedAt ? identityKey(content) : null,
       delete_received_at: content.deletedAt ? receivedAt : null,
       merged_into: null,
+      purged_with_parent: false,
       content,
     };
   }
@@ -47,19 +61,12 @@ function createLedger(database: Database, userId: string, now: number) {
     const rows = JSON.stringify([...unsaved.values()]);
     unsaved.clear();
     await sql`
-      INSERT INTO records (user_id, changed_at,
-        id, kind, parent_id, updated_at, identity_key, delete_received_at, merged_into, content)
-      SELECT ${userId}, ${lastChange} + ordinality,
-        id, kind, parent_id, updated_at, identity_key, delete_received_at, merged_into, content
+      INSERT INTO records (user_id, id, changed_at, ${COLUMNS})
+      SELECT ${userId}, id, ${lastChange} + ordinality, ${COLUMNS}
       FROM json_populate_recordset(NULL::records, ${rows}) WITH ORDINALITY
-      ON CONFLICT (id, user_id) DO UPDATE SET
-        changed_at = excluded.changed_at,
-        parent_id = excluded.parent_id,
-        updated_at = excluded.updated_at,
-        identity_key = excluded.identity_key,
-        delete_received_at = excluded.delete_received_at,
-        merged_into = excluded.merged_into,
-        content = excluded.content`.execute(database);
+      ON CONFLICT (id, user_id)
+      DO UPDATE SET (changed_at, ${COLUMNS}) = (excluded.changed_at, ${NEW_VALUES})
+    `.execute(database);
   }
 
   /** Runs a statement that sees every `put` so far. */

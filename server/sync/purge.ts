@@ -21,6 +21,7 @@ function purgeAccount({ query, userId, lastChange }: Ledger, receivedBy: Date) {
       content = NULL,
       identity_key = NULL,
       delete_received_at = NULL,
+      purged_with_parent = depth > 0,
       updated_at = greatest(updated_at, deleted_at),
       changed_at = ${lastChange} + place
     FROM (SELECT *, row_number() OVER (ORDER BY depth DESC) AS place FROM expired) AS purged

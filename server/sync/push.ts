@@ -4,7 +4,7 @@ import { mergeVersions } from "@/domain/sync/merge";
 import { parentIdOf, type PushAnswer, type Rejection, type SyncRecord } from "@/domain/sync/wire";
 import { mergeArrivals } from "./duplicates";
 import type { Ledger } from "./ledger";
-import { reviveParents } from "./revival";
+import { listWanted, reviveParents } from "./revival";
 import { trackRoom } from "./room";
 import type { Row } from "./tables";
 
@@ -23,10 +23,10 @@ function nextRow(ledger: Ledger, stored: Row, record: SyncRecord): Row {
   const isLater = pushed.updatedAt > stored.updated_at;
   // A word that left its note on an absent device should not have been purged with that note.
   const wasMovedOut = "noteId" in pushed.editedAt && parentIdOf(pushed) !== stored.parent_id;
-  if (!pushed.deleted && (isLater || wasMovedOut)) {
+  if (!pushed.deleted && (isLater || (wasMovedOut && stored.purged_with_parent))) {
     return ledger.toRow(stored.kind, pushed);
   }
-  return isLater ? { ...stored, updated_at: pushed.updatedAt } : stored;
+  return isLater ? { ...stored, updated_at: pushed.updatedAt, purged_with_parent: false } : stored;
 }
 
 export async function storePush(ledger: Ledger, pushes: Pushed[]): Promise<PushAnswer> {
@@ -61,5 +61,6 @@ export async function storePush(ledger: Ledger, pushes: Pushed[]): Promise<PushA
   await mergeArrivals(ledger, arrivals);
   await reviveParents(ledger);
   const ids = new Set([...acceptedIds, ...ledger.changedIds]);
-  return { ...ledger.toChanges([...ids].flatMap((id) => ledger.rows.get(id) ?? [])), rejected };
+  const rows = [...ids].flatMap((id) => ledger.rows.get(id) ?? []);
+  return { ...ledger.toChanges(rows), rejected, wanted: await listWanted(ledger, rows) };
 }

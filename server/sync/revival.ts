@@ -1,7 +1,8 @@
 import { sql } from "kysely";
 import type { StudyLanguage } from "@/domain/languages";
 import type { Folder, Note, Stamp } from "@/domain/records";
-import { newRecord } from "@/domain/stamps";
+import { machineStamp, newRecord } from "@/domain/stamps";
+import type { WantedRecord } from "@/domain/sync/wire";
 import type { Ledger } from "./ledger";
 import { IS_LIVE, type Row } from "./tables";
 
@@ -43,4 +44,24 @@ export async function reviveParents(ledger: Ledger): Promise<void> {
       ledger.put(ledger.toRow(row.kind, { ...content, deletedAt: null, deleted: false }));
     }
   }
+}
+
+/** Without these, a note restored on an absent device would come back empty after its purge. */
+export async function listWanted(ledger: Ledger, pushed: Row[]): Promise<WantedRecord[]> {
+  const parents = pushed.filter((row) => row.kind !== "words" && !ledger.isDeleted(row));
+  if (parents.length === 0) {
+    return [];
+  }
+  const [ids, stamps] = [parents.map((row) => row.id), parents.map((row) => row.updated_at)];
+  const wentWithParent = sql`user_id = ${ledger.userId} AND purged_with_parent`;
+  const rows = await ledger.query(sql<Pick<Row, "id" | "updated_at">>`
+    WITH children AS (
+      SELECT id, updated_at
+      FROM unnest(${ids}::uuid[], ${stamps}::text[]) AS parent (parent_id, stamp)
+      JOIN records USING (parent_id) WHERE ${wentWithParent} AND updated_at < stamp
+    )
+    SELECT * FROM children
+    UNION SELECT id, updated_at FROM records
+    WHERE ${wentWithParent} AND parent_id IN (SELECT id FROM children)`);
+  return rows.map((row) => ({ id: row.id, updatedAt: machineStamp(row.updated_at) }));
 }

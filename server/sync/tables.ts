@@ -14,6 +14,8 @@ export interface Row {
   delete_received_at: Date | null;
   /** The word that this one was a duplicate of. */
   merged_into: string | null;
+  /** Purged for an ancestor's delete, not for one of its own. */
+  purged_with_parent: boolean;
   /** Null once purged or merged. Its `deleted` is the record's own state, not its parent's. */
   content: SyncRecord | null;
 }

@@ -1,5 +1,5 @@
 import { applyChanges } from "@/database/sync-inbox";
-import { listUnsent, markSent, readBatch } from "@/database/sync-outbox";
+import { listUnsent, markSent, markWanted, readBatch } from "@/database/sync-outbox";
 import { LIMITS } from "@/domain/limits";
 import { changedIds, type PushAnswer } from "@/domain/sync/wire";
 
@@ -15,6 +15,7 @@ async function pushBatch({ notebook, api }: WorkerParts, ids: string[]): Promise
   const sent = counters.filter(([id]) => confirmed.has(id));
   await notebook.write(async (transaction) => {
     await markSent(transaction, sent);
+    await markWanted(transaction, answer.wanted);
     await applyChanges(transaction, answer);
   });
   return counters.length - sent.length;

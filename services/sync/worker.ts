@@ -11,12 +11,15 @@ import { INITIAL_SYNC_STATUS, type SyncStatus } from "./status";
 /** Counted from the first change, so that a stream of changes cannot put sync off for ever. */
 const DELAY_AFTER_CHANGE = SECOND;
 const LONGEST_RETRY_DELAY = MINUTE;
+/** Time for 500 full words to go there and back over a poor connection. */
+const TIMEOUT = 2 * MINUTE;
 
 /** Keeps the notebook and the account's settings in step with the server. */
 export function createSyncWorker(parts: WorkerParts, report: (status: SyncStatus) => void): Worker {
   const { notebook, clock, isOnline } = parts;
   const stopping = new AbortController();
-  const api: Api = (request) => parts.api({ ...request, signal: stopping.signal });
+  const api: Api = (request) =>
+    parts.api({ ...request, timeout: TIMEOUT, signal: stopping.signal });
   const stoppableParts = { ...parts, api };
 
   let status = INITIAL_SYNC_STATUS;

@@ -28,7 +28,7 @@ test("optional fields get empty defaults, and unknown ones are dropped", async (
     purgedIds: [],
   };
   const answer = await push(account, { ...notebook, words: [{ ...cat, progress: {} }] });
-  expect(answer).toEqual({ ...stored, rejected: [] });
+  expect(answer).toEqual({ ...stored, rejected: [], wanted: [] });
   expect(await pull(account)).toMatchObject({ ...stored, hasMore: false });
 });
 
@@ -65,12 +65,12 @@ test("a child may arrive before its parent", async () => {
 test("text is cleaned, and otherwise stays as it was typed", async () => {
   const memo = `'); DROP TABLE records; -- {"a": [\\u0000]} $1\n<b>__proto__</b>`;
   const words = [
-    wireWord(note.id, " cafe\u0301\u0000 \ud83d", { meaning: " ", memo }),
+    wireWord(note.id, " cafe\u0301\u0000 \ud83d", { meaning: " ", examples: ["", "\t"], memo }),
     ...["NULL", '{"a",b}\\', "constructor"].map((term) => wireWord(note.id, term)),
   ];
   await push(account, { words });
   expect((await pull(account)).words).toMatchObject([
-    { term: "café", meaning: null, memo },
+    { term: "café", meaning: null, examples: [], memo },
     ...words.slice(1),
   ]);
 });
@@ -116,6 +116,7 @@ test("a push takes 500 records with every text at its limit, and no more records
   const tooMany = await account.post("/sync/push", { notes: [note], words });
   expect(outcomeOf(tooMany)).toBe("413 too_many_records");
   expect((await push(account, { words })).words).toHaveLength(500);
+  expect((await account.get("/sync/pull")).headers.get("content-encoding")).toBe("gzip");
 });
 
 test("a malformed call is refused", async () => {

@@ -1,4 +1,4 @@
-import { deleteFolder } from "@/database/folders";
+import { deleteFolder, restoreFolder } from "@/database/folders";
 import { createNote, deleteNote, restoreNote } from "@/database/notes";
 import { moveWords } from "@/database/placement";
 import { readRecentlyDeleted } from "@/database/recently-deleted";
@@ -6,6 +6,7 @@ import { deleteWords, updateWord } from "@/database/words";
 import { DAY } from "@/domain/clock";
 import { purgeExpired } from "@/server/sync/purge";
 import { createFakeClock } from "@/test/helpers/clock";
+import { losingReplies } from "@/test/helpers/device";
 import { startTestServer, type TestServer } from "@/test/helpers/server";
 import { twoDevices } from "@/test/helpers/two-devices";
 
@@ -95,4 +96,26 @@ test("a second delete has 30 days of its own, and so has a word deleted by itsel
   await passDaysOnServer(20);
   await meet();
   expect(await phone.read(readRecentlyDeleted)).toMatchObject([{ label: "cat", noteId: null }]);
+});
+
+test("a folder restored on an absent device comes back whole, but for what was deleted itself", async () => {
+  const { phone, tablet, folderId, note, cat, later, addLater, meet } = await twoDevices(server);
+  await addLater(phone, { term: "fox", meaning: "zorro" });
+  await meet();
+  await later(phone, (transaction) => deleteFolder(transaction, folderId));
+  await phone.sync();
+  await later(tablet, (transaction) => deleteWords(transaction, [cat.id]));
+  await tablet.sync();
+  await later(phone, (transaction) => restoreFolder(transaction, folderId));
+  await passDaysOnServer(45);
+  await tablet.sync();
+
+  await phone.sync(losingReplies);
+  expect(await phone.sync()).toMatchObject({ state: "waiting" });
+  await meet();
+  expect(await tablet.library()).toMatchObject({
+    folders: [{ name: "Animals" }],
+    notes: [{ title: "Chapter 1" }],
+  });
+  expect(await note.words()).toMatchObject([{ term: "dog" }, { term: "fox", meaning: "zorro" }]);
 });
