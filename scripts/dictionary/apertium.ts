@@ -46,7 +46,7 @@ export function readApertium(file: string): Apertium {
     agreement({ english, spanish, partOfSpeech }, target) {
       const matches = (bySpanish.get(squeezed(spanish)) ?? []).filter(
         (pair) =>
-          pair.english === squeezed(english) &&
+          pair.english.toLowerCase() === squeezed(english).toLowerCase() &&
           pair.tags.includes("n") === (partOfSpeech === "noun")
       );
       return Math.max(0, ...matches.map((pair) => (pair[target] ? 1 : 0.4)));

@@ -8,7 +8,7 @@ import type { Apertium } from "./apertium";
 import { spanishFrequency } from "./frequencies";
 import { MOST_SENSES_PER_ROW, type Rows } from "./rows";
 import { shareOfCountedUses } from "./sense-matching";
-import type { WikDictEntry, WikDictSense } from "./wikdict";
+import { isInfinitive, type WikDictEntry, type WikDictSense } from "./wikdict";
 
 export interface Translation {
   spanish: string;
@@ -24,16 +24,15 @@ export interface RankedEntry extends WikDictEntry {
 
 const UNFIT = /^\([^)]*\b(vulgar|offensive|derogatory|slur|sex|slang)\b/;
 const MARGINAL = /^\([^)]*\b(obsolete|archaic|dated|rare|historical|dialectal)\b/;
-const INFINITIVE = /[aeií]r(se|l[aeo]s?|sel[ao]s?)?( |$)/;
 const SCRAP = /(^| )(de|del|en|a|con|el|la|un|una)$/;
 
 const isLabelled = ({ definitions }: WikDictSense, label: RegExp) =>
   definitions.length > 0 && definitions.every((text) => label.test(text));
 
-/** WikDict was extracted by machine, and has scraps ("parte de") and nouns among its verbs. */
+/** WikDict has scraps ("parte de") and nouns among its verbs. */
 function canRender(spanish: string, partOfSpeech: PartOfSpeech | null): boolean {
   if (partOfSpeech === "verb") {
-    return INFINITIVE.test(spanish);
+    return isInfinitive(spanish);
   }
   return partOfSpeech === "affix"
     ? spanish.includes("-")

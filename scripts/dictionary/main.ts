@@ -1,4 +1,4 @@
-import { existsSync, statSync, writeFileSync } from "node:fs";
+import { statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { brotliCompressSync, constants } from "node:zlib";
 
@@ -14,13 +14,13 @@ import { spanishToEnglish } from "./spanish-to-english";
 import { borrowFromSynonyms } from "./synonyms";
 import { readWikDict } from "./wikdict";
 
-const SOURCES = {
-  edict: "edict.utf8",
-  wikDict: "eng-spa.tei",
-  apertium: "apertium-eng-spa.eng-spa.dix",
-};
+const USAGE = `Usage: npm run dictionary -- spanish eng-spa.tei apertium-eng-spa.eng-spa.dix
+       npm run dictionary -- japanese edict.utf8`;
 
 function writeTable<Name extends keyof WordTables>(name: Name, rows: Rows<Name>) {
+  if (rows.length === 0) {
+    throw new Error(`The source gave no rows for ${name}, so the table was left as it is.`);
+  }
   // The sort is stable, so the rows of one headword keep their rank.
   const text = rows
     .map(([headword, row]) => ({
@@ -35,27 +35,35 @@ function writeTable<Name extends keyof WordTables>(name: Name, rows: Rows<Name>)
   console.log(`${name}: ${rows.length} rows, ${statSync(tablePath(name)).size} bytes`);
 }
 
-async function main() {
-  const folder = path.resolve(process.env.INIT_CWD ?? ".", process.argv[2] ?? "");
-  const source = (file: string) => path.join(folder, file);
-  const missing = Object.values(SOURCES).filter((file) => !existsSync(source(file)));
-  if (missing.length > 0) {
-    console.error(`${folder} lacks ${missing.join(", ")}. See docs/dictionary.md.`);
-    process.exitCode = 1;
-    return;
-  }
-
-  const apertium = readApertium(source(SOURCES.apertium));
+async function writeSpanishTables(wikDictFile: string, apertiumFile: string) {
+  const apertium = readApertium(apertiumFile);
   const spellingList = await loadSpellingList();
-  const entries = borrowFromSynonyms(readWikDict(source(SOURCES.wikDict)), apertium)
+  const entries = borrowFromSynonyms(readWikDict(wikDictFile), apertium)
     .map((entry) => rankTranslations(entry, apertium, spellingList))
     .filter(({ translations }) => translations.length > 0);
   writeTable("en-es", englishToSpanish(entries));
   writeTable("es-en", spanishToEnglish(entries, apertium));
+}
 
-  const { words, spellings } = await japaneseTables(readEdict(source(SOURCES.edict)));
+async function writeJapaneseTables(edictFile: string) {
+  const { words, spellings } = await japaneseTables(readEdict(edictFile));
   writeTable("ja-en", words);
   writeTable("ja-kana", spellings);
 }
 
-void main();
+async function main() {
+  const [language, ...files] = process.argv.slice(2);
+  const [first, second] = files.map((file) => path.resolve(process.env.INIT_CWD ?? ".", file));
+  if (language === "spanish" && first && second) {
+    await writeSpanishTables(first, second);
+  } else if (language === "japanese" && first) {
+    await writeJapaneseTables(first);
+  } else {
+    throw new Error(USAGE);
+  }
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -13,12 +13,19 @@ import { sensesAs, synonymsOf } from "./synonyms";
 
 /** A gloss that scores this much less than the best is more likely noise than a sense. */
 const WEAK_GLOSS = 0.03;
+/** "Happen" tells a learner more than "come up". */
+const PHRASE_DISCOUNT = 0.6;
 const SYNONYM_LIKELIHOOD = 0.15;
 /** Two words count as synonyms if they share one of this many senses of each. */
 const MAIN_SENSES = 4;
 const VERB_WITH_PREPOSITION = /^(\S+) (?:a|de|en|con|por)$/;
 
-function pairsOf({ headword: english, partOfSpeech, translations }: RankedEntry) {
+function pairsOf({ headword, partOfSpeech, translations }: RankedEntry) {
+  // WordNet has the capital that "japanese" lacks.
+  const spellings = synonymsOf(headword, partOfSpeech).filter(
+    (word) => word.toLowerCase() === headword
+  );
+  const english = spellings.includes(headword) ? headword : (spellings[0] ?? headword);
   if (partOfSpeech === "verb" && coreWord(english)?.senses[0]?.partOfSpeech === "auxiliary verb") {
     return [];
   }
@@ -71,7 +78,10 @@ function meaningsOf(ranked: Pair[]): string[] {
 /** WikDict's English–Spanish pairs, turned around. */
 export function spanishToEnglish(entries: RankedEntry[], apertium: Apertium): Rows<"es-en"> {
   const scoreOf = (pair: Pair) =>
-    pair.uses ** 0.55 * pair.likelihood ** 0.4 * 7 ** apertium.agreement(pair, "en");
+    (pair.english.includes(" ") ? PHRASE_DISCOUNT : 1) *
+    pair.uses ** 0.55 *
+    pair.likelihood ** 0.4 *
+    7 ** apertium.agreement(pair, "en");
   const groups = groupBy(
     entries.flatMap(pairsOf),
     ({ spanish, partOfSpeech }) => `${spanish}\t${partOfSpeech}`

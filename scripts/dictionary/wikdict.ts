@@ -39,6 +39,22 @@ function plain(text: string): string {
     .replace(/[¿?¡!]/g, "");
 }
 
+export function isInfinitive(spanish: string): boolean {
+  return /[aeií]r(se|l[aeo]s?|sel[ao]s?)?( |$)/.test(spanish);
+}
+
+/** WikDict was extracted by machine, and has some verbs (draw) under another label or none. */
+function partOfSpeechOf(label: string, senses: WikDictSense[]): PartOfSpeech | null {
+  const words = senses.flatMap(({ spanish }) => spanish);
+  if (
+    ["", "interjection"].includes(label) &&
+    words.filter(isInfinitive).length > words.length / 2
+  ) {
+    return "verb";
+  }
+  return LABELS[label] ?? (isPartOfSpeech(label) ? label : null);
+}
+
 /** One entry for each headword and part of speech. */
 export function readWikDict(file: string): WikDictEntry[] {
   const entries = readElements(file, "entry").map((entry) => {
@@ -51,7 +67,7 @@ export function readWikDict(file: string): WikDictEntry[] {
     }));
     return {
       headword: plain(textsIn(entry, "orth")[0] ?? ""),
-      partOfSpeech: LABELS[label] ?? (isPartOfSpeech(label) ? label : null),
+      partOfSpeech: partOfSpeechOf(label, senses),
       senses: senses.filter(({ spanish }) => spanish.length > 0),
     };
   });

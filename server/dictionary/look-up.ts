@@ -13,7 +13,8 @@ const MODULES: Record<StudyLanguage, string> = {
   ja: require.resolve("./japanese/senses"),
 };
 
-const SURROUNDING_PUNCTUATION = /^[ ¿¡"“«「『]+|[ .,;:?!"”»」』。、]+$/g;
+// The last full stop of "U.S." is part of the word.
+const SURROUNDING_PUNCTUATION = /^[ ¿¡"“«「『]+|(?<!\.\w)[ .,;:?!"”»」』。、]+$/g;
 
 /** A term as the data spells it: no ligatures, half-width kana, curly apostrophes or "¿…?". */
 function plainSpelling(term: string): string {

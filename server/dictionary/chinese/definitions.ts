@@ -9,6 +9,7 @@ const CROSS_REFERENCE =
   /^(?:\([^)]*\) )?(?:[\w ]*variant of|erhua form of|see|same as|abbr\. (?:for|of|to)|(?<part>used in)) (?<target>\p{Script=Han}+)[^ [,]*(?:\[(?<pinyin>[^\]]+)\])?,? ?/u;
 const MARGINAL =
   /^(surname |\(?lit\.\)? (?!and)(?!.*fig\.))|\((old|archaic|literary|classical|dialect|Cantonese|Tw|vulgar|[\w ]*slang)\)/i;
+const LITERAL_PART = /^(\(?lit\..*; )?fig\. /;
 const TECHNICAL_ASIDE = /^(bound form|CL:.*|loanword|idiom)$|\bpr\.|\[/;
 
 /** The definitions that give a meaning, as opposed to notes and pointers to other entries. */
@@ -78,7 +79,9 @@ export function sensesOfEntry(entry: CedictEntry): ChineseSense[] {
   const groups: { partOfSpeech: PartOfSpeech | null; glosses: string[] }[] = [];
   for (const definition of definitions) {
     const partOfSpeech = partOfSpeechShown(definition);
-    const glosses = splitGlosses(definition).map(withoutMarkup).filter(Boolean);
+    const glosses = splitGlosses(definition.replace(LITERAL_PART, ""))
+      .map(withoutMarkup)
+      .filter(Boolean);
     const last = groups.at(-1);
     const standsAlone = partsSenses || definition.startsWith("(") || MARGINAL.test(definition);
     const joined = [...(last?.glosses ?? []), ...glosses];

@@ -15,7 +15,8 @@ const LONG_FORMS = Object.entries({
 function contraction(word: string): CoreWord | undefined {
   const [ending, longForms = []] = LONG_FORMS.find(([short]) => word.endsWith(short)) ?? [];
   const host = ending && word.slice(0, -ending.length);
-  if (!host || listedWord(host)?.hasOtherSenses !== false) {
+  const { senses: ofHost = [], hasOtherSenses = true } = (host && listedWord(host)) || {};
+  if (hasOtherSenses && !ofHost.some(({ partOfSpeech }) => partOfSpeech === "auxiliary verb")) {
     return undefined;
   }
   const senses = longForms

@@ -1,4 +1,5 @@
 import type { FoundSense, Query } from "../entry";
+import { distinctBy } from "../lists";
 import { coreWord } from "./core-words";
 import { definitions, isDefinedInLowerCase } from "./definitions";
 import type { Usage } from "./heteronyms";
@@ -8,6 +9,17 @@ import { translations, translationsOfSynonyms } from "./translations";
 
 const UNEXPLAINED: Usage = { partOfSpeech: null, baseForm: null, meanings: {} };
 
+/** "Gave up" leads with the core sense of "give up". */
+function withCoreSenses(usages: Usage[]): Usage[] {
+  const leaders = distinctBy(usages, ({ baseForm, partOfSpeech }) => `${baseForm} ${partOfSpeech}`);
+  return usages.flatMap((usage) => {
+    const { baseForm, partOfSpeech } = usage;
+    const core = (baseForm && leaders.includes(usage) && coreWord(baseForm)?.senses) || [];
+    const fitting = core.filter((sense) => sense.partOfSpeech === partOfSpeech);
+    return [...fitting.map((sense) => ({ ...sense, baseForm })), usage];
+  });
+}
+
 function contentUsages({ term, nativeLang }: Query): Usage[] {
   const sources =
     nativeLang === "es" ? [translations, translationsOfSynonyms, definitions] : [definitions];
@@ -15,7 +27,7 @@ function contentUsages({ term, nativeLang }: Query): Usage[] {
     for (const spelling of spellingsOf(term)) {
       const found = source(spelling);
       if (found.length > 0) {
-        return found;
+        return withCoreSenses(found);
       }
     }
   }

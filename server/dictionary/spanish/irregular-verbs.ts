@@ -37,7 +37,12 @@ const FORMS = Object.entries({
     ...future("habr"),
   ],
   dar: [...listed("doy dais dé deis di diste dio dimos disteis"), ...pastForms("die")],
-  poder: [...stressedPresent("pued"), "pudiendo", ...strongPast("pud"), ...future("podr")],
+  poder: [
+    ...stressedPresent("pued"),
+    ...listed("podemos podéis podamos podáis pudiendo"),
+    ...strongPast("pud"),
+    ...future("podr"),
+  ],
   andar: strongPast("anduv"),
   jugar: withEndings("jueg", "o as a an ue ues uen"),
   oler: stressedPresent("huel"),
