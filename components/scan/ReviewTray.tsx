@@ -20,7 +20,8 @@ import { discardScan } from "./scan-actions";
 export function ReviewTray({ scan, review }: { scan: Scan; review: ScanReview }) {
   const { t } = useTranslation();
   const note = useTargetNote(scan.noteId);
-  const isFirstNote = useLibraryQuery().data?.notes.length === 0;
+  const library = useLibraryQuery();
+  const isFirstNote = library.data?.notes.length === 0;
   const invitation = t(isFirstNote ? "library.newNote" : "placing.chooseNote");
   const { lang, selected } = review;
 
@@ -46,6 +47,9 @@ export function ReviewTray({ scan, review }: { scan: Scan; review: ScanReview })
     }
   });
 
+  if (library.isLoading) {
+    return null;
+  }
   return (
     <Tray stacked>
       <Row
