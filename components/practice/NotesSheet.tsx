@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { TestNote } from "@/database/test-stock";
@@ -12,6 +12,27 @@ import { RowGroup } from "../ui/RowGroup";
 import { SearchField } from "../ui/SearchField";
 
 const FEW_NOTES = 8;
+const ROWS_IN_VIEW = 12;
+
+interface NoteChoiceProps {
+  note: TestNote;
+  checked: boolean;
+  onToggle: (id: string) => void;
+}
+
+/** A component of its own, so that a tick draws one row again and not all hundred. */
+function NoteChoice({ note, checked, onToggle }: NoteChoiceProps) {
+  const { t } = useTranslation();
+  return (
+    <Row
+      role="checkbox"
+      title={note.title}
+      detail={joinFacts(note.folderName, describe(t, note))}
+      checked={checked}
+      onPress={() => onToggle(note.id)}
+    />
+  );
+}
 
 interface NotesSheetProps {
   notes: TestNote[];
@@ -26,18 +47,22 @@ export function NotesSheet({ notes, initialIds, onChange, onClose }: NotesSheetP
   const { t } = useTranslation();
   const [ids, setIds] = useState(initialIds);
   const [query, setQuery] = useState("");
-
-  function select(next: string[]) {
-    setIds(next);
-    onChange(next);
-  }
+  // The rows in view are drawn first, and the rest behind the opening sheet.
+  const drawn = useDeferredValue(notes, notes.slice(0, ROWS_IN_VIEW));
+  useEffect(() => onChange(ids), [ids, onChange]);
 
   function toggle(id: string) {
-    select(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
+    setIds((ticked) =>
+      ticked.includes(id) ? ticked.filter((other) => other !== id) : [...ticked, id]
+    );
   }
 
   return (
-    <Sheet title={t("practice.chooseNotes")} onClose={onClose}>
+    <Sheet
+      title={t("practice.chooseNotes")}
+      action={<Button kind="quiet" label={t("common.done")} onPress={onClose} />}
+      onClose={onClose}
+    >
       {notes.length > FEW_NOTES && (
         <SearchField label={t("library.searchNotes")} value={query} onChangeText={setQuery} />
       )}
@@ -47,22 +72,19 @@ export function NotesSheet({ notes, initialIds, onChange, onClose }: NotesSheetP
           role="checkbox"
           title={t("practice.allNotes")}
           checked={ids.length === 0}
-          onPress={() => select([])}
+          onPress={() => setIds([])}
         />
-        {notes
+        {drawn
           .filter((note) => titleMatches(note.title, query))
           .map((note) => (
-            <Row
+            <NoteChoice
               key={note.id}
-              role="checkbox"
-              title={note.title}
-              detail={joinFacts(note.folderName, describe(t, note))}
+              note={note}
               checked={ids.includes(note.id)}
-              onPress={() => toggle(note.id)}
+              onToggle={toggle}
             />
           ))}
       </RowGroup>
-      <Button label={t("common.done")} onPress={onClose} />
     </Sheet>
   );
 }

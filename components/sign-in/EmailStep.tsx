@@ -40,6 +40,7 @@ export function EmailStep({ text, onChangeText, onSent }: EmailStepProps) {
     <Card padded>
       <Field
         label={t("signIn.email")}
+        placeholder="name@example.com"
         value={text}
         error={isMalformed ? t("signIn.malformedEmail") : problem?.message}
         inputMode="email"

@@ -19,10 +19,9 @@ export async function sendLastWork(
   clock: Clock
 ): Promise<UnsentWork> {
   if ((await notebook.read(countUnsent)) > 0) {
-    await Promise.race([
-      wake(),
-      new Promise<void>((resolve) => clock.after(SYNC_PATIENCE, resolve)),
-    ]);
+    const deadline = new Promise<void>((resolve) => clock.after(SYNC_PATIENCE, resolve));
+    // The second round sends what enrichment wrote during the first.
+    await Promise.race([wake().then(wake), deadline]);
   }
   return notebook.read(async (reader) => ({
     changes: await countUnsent(reader),

@@ -10,8 +10,7 @@ import { newEmail, type TestServer } from "./server";
 export async function wordingOf(page: Page) {
   await expect(page.getByRole("heading").first()).toBeVisible();
   const tag = await page.evaluate(() => document.documentElement.lang);
-  const { translation } = RESOURCES[firstSupported([tag], INTERFACE_LANGUAGES)];
-  return { ...RESOURCES.en.translation, ...translation };
+  return RESOURCES[firstSupported([tag], INTERFACE_LANGUAGES)].translation;
 }
 
 /** Opens the app on the Sign-in screen, past the tutorial if that shows. */
