@@ -1,10 +1,13 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect as baseExpect, type Page } from "@playwright/test";
 
 import { firstSupported, INTERFACE_LANGUAGES } from "@/domain/languages";
 import { RESOURCES } from "@/locales";
 
 import { newEmail, type TestServer } from "./server";
+
+// The benchmarks use these helpers too, without Playwright's configuration.
+const expect = baseExpect.configure({ timeout: 20_000 });
 
 /** The app's texts in the language that the page shows. */
 export async function wordingOf(page: Page) {
