@@ -1,10 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { changeWords, updateWord } from "@/database/words";
+import { updateWord } from "@/database/words";
 import { LIMITS } from "@/domain/limits";
-import { revertEntry } from "@/domain/words";
-import { writeWithUndo } from "@/store/workspace";
 
 import { Button } from "../ui/Button";
 import { EditableText } from "./EditableText";
@@ -12,7 +10,7 @@ import { EntryLink } from "./EntryLink";
 import { EntryPart } from "./EntryPart";
 import type { EntryProps } from "./EntryText";
 import { Mentions } from "./Mentions";
-import { saveEdits } from "./save-edits";
+import { changeEntry, saveEdits } from "./save-edits";
 import { TextEditor } from "./TextEditor";
 
 export function Examples({ word, editing, onEdit }: EntryProps) {
@@ -35,16 +33,9 @@ export function Examples({ word, editing, onEdit }: EntryProps) {
 
   function remove(index: number) {
     onEdit(null);
-    return writeWithUndo(
-      t("word.exampleRemoved"),
-      (transaction) =>
-        updateWord(transaction, word.id, {
-          examples: examples.filter((_text, position) => position !== index),
-        }),
-      (transaction) =>
-        changeWords(transaction, [word.id], (current, now) =>
-          revertEntry(current, word, ["examples"], now)
-        )
+    const others = examples.filter((_text, position) => position !== index);
+    return changeEntry(t("word.exampleRemoved"), word.id, ["examples"], (transaction) =>
+      updateWord(transaction, word.id, { examples: others })
     );
   }
 

@@ -5,7 +5,6 @@ import { SPACE } from "@/constants/layout";
 import { updateWord } from "@/database/words";
 import { readingLanguage, spokenText } from "@/domain/pronunciation";
 import type { useVoice } from "@/hooks/useVoice";
-import { writeWithUndo } from "@/store/workspace";
 
 import { Marker } from "../note/Marker";
 import { Chip } from "../ui/Chip";
@@ -13,18 +12,17 @@ import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
 import { EntryText, type EntryProps } from "./EntryText";
 import { partOfSpeechLabel } from "./part-of-speech";
+import { changeEntry } from "./save-edits";
 import { SourceTag } from "./SourceTag";
 
 /** Terms longer than this are set smaller, so that they need not break. */
 const SHORT_TERM = 12;
 
-function BaseForm({ id, term, baseForm }: { id: string; term: string; baseForm: string }) {
+function BaseForm({ id, baseForm }: { id: string; baseForm: string }) {
   const { t } = useTranslation();
   const adopt = () =>
-    writeWithUndo(
-      t("word.termChanged", { term: baseForm }),
-      (transaction) => updateWord(transaction, id, { term: baseForm }),
-      (transaction) => updateWord(transaction, id, { term })
+    changeEntry(t("word.termChanged", { term: baseForm }), id, [], (transaction) =>
+      updateWord(transaction, id, { term: baseForm })
     );
   return (
     <View style={[styles.line, styles.wrapping]}>
@@ -86,9 +84,7 @@ export function Headword({ speak, ...entry }: EntryProps & { speak: ReturnType<t
         placeholder={t("word.addPartOfSpeech")}
         aside={<SourceTag source={word.fieldSources.partOfSpeech} />}
       />
-      {word.baseForm !== null && (
-        <BaseForm id={word.id} term={word.term} baseForm={word.baseForm} />
-      )}
+      {word.baseForm !== null && <BaseForm id={word.id} baseForm={word.baseForm} />}
     </View>
   );
 }

@@ -5,15 +5,15 @@ import { changeWords } from "@/database/words";
 import type { Sense } from "@/domain/dictionary";
 import type { Word } from "@/domain/records";
 import { otherSenses } from "@/domain/senses";
-import { chooseSense, chosenField, revertEntry } from "@/domain/words";
+import { chooseSense, chosenField } from "@/domain/words";
 import { useAppSelector, useSettings } from "@/hooks/useStore";
 import { useDictionaryEntryQuery } from "@/store/views/server";
-import { writeWithUndo } from "@/store/workspace";
 
 import { joinFacts } from "../library/summaries";
 import { showMenu } from "../sheets/menu";
 import { EntryLink } from "./EntryLink";
 import { partOfSpeechLabel } from "./part-of-speech";
+import { changeEntry } from "./save-edits";
 
 /** The dictionary's other senses and readings of a word, when it has any and can be reached. */
 export function OtherMeanings({ word, onOpen }: { word: Word; onOpen: () => void }) {
@@ -27,14 +27,8 @@ export function OtherMeanings({ word, onOpen }: { word: Word; onOpen: () => void
   const title = entry?.meaning ? t("word.otherMeanings") : t("word.otherReadings");
 
   function pick(sense: Sense) {
-    return writeWithUndo(
-      t("word.entryChanged"),
-      (transaction) =>
-        changeWords(transaction, [word.id], (current, now) => chooseSense(current, sense, now)),
-      (transaction, [before = word]) =>
-        changeWords(transaction, [word.id], (current, now) =>
-          revertEntry(current, before, [chosenField(sense)], now)
-        )
+    return changeEntry(t("word.entryChanged"), word.id, [chosenField(sense)], (transaction) =>
+      changeWords(transaction, [word.id], (current, now) => chooseSense(current, sense, now))
     );
   }
 
