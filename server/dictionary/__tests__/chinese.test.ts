@@ -17,7 +17,7 @@ test.each([
   ["中国", "Zhōngguó", /^China/],
   ["一点儿", "yīdiǎnr", /^a bit/],
   ["穿", "chuān", /^to wear/],
-  ["画蛇添足", "huàshétiānzú", /overdo/],
+  ["画蛇添足", "huàshétiānzú", /superfluous/],
 ])("%s leads with %s", async (term, reading, meaning) => {
   expect(await lookUp(term, "zh", "en")).toMatchObject({
     reading,

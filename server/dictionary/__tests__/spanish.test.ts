@@ -28,7 +28,7 @@ test.each([
   ["comiéndolo", "comer", "to eat"],
   ["levántate", "levantarse", "to get up"],
   ["quejó", "quejarse", "to complain"],
-  ["devuelto", "devolver", "to give back"],
+  ["devuelto", "devolver", "to return"],
   ["echo de menos", "echar de menos", "to miss"],
   ["luces", "luz", "light"],
   ["países", "país", "country"],

@@ -1,4 +1,4 @@
-import { preferring, rankBy, sum } from "../lists";
+import { groupBy, preferring, rankBy, sum } from "../lists";
 import { baseForms, everydaySense, likelyUses, shareOfUses } from "./base-forms";
 import type { Usage } from "./heteronyms";
 import { americanSpelling } from "./spellings";
@@ -11,6 +11,8 @@ const FEWEST_EXAMPLE_WORDS = 3;
 /** Each further sense in one field counts this much less, so that the senses on offer differ. */
 const SAME_FIELD_DISCOUNT = 0.5;
 const PERSON_FIELD = 18;
+/** The weight of a sense that is offered only when there is no other. */
+const POOR_FIT = 0.01;
 
 function isUsedIn(example: string, lemma: string, wordClass: WordClass): boolean {
   const words = example.toLowerCase().match(/[\w'-]+/g) ?? [];
@@ -19,6 +21,7 @@ function isUsedIn(example: string, lemma: string, wordClass: WordClass): boolean
     words.length >= FEWEST_EXAMPLE_WORDS &&
     words
       .map((_, start) => words.slice(start, start + length).join(" "))
+      .filter((form) => form[0] === lemma[0])
       .some((form) => form === lemma || baseForms(form, wordClass).includes(lemma))
   );
 }
@@ -28,12 +31,13 @@ function sensesOfLemma(lemma: string, wordClass: WordClass) {
     const synset = readSynset(sense);
     const spellings = synset.words.filter((word) => word.toLowerCase() === lemma);
     const spelling = spellings.includes(lemma) ? lemma : (spellings[0] ?? lemma);
-    return { ...sense, ...synset, lemma, spelling };
+    const { offset, count, field } = sense;
+    return { lemma, spelling, wordClass, offset, count, field, synset };
   });
   const listed = everydaySense(lemma);
   const everyday =
     listed?.kind === wordClass &&
-    senses.find(({ definition }) => definition.includes(listed.wording));
+    senses.find(({ synset }) => synset.definition.includes(listed.wording));
   if (everyday) {
     everyday.count = 1 + Math.max(...senses.map(({ count }) => count));
   }
@@ -44,30 +48,31 @@ type Candidate = ReturnType<typeof sensesOfLemma>[number];
 
 const total = (senses: Candidate[]) => sum(senses.map(({ count }) => count + 0.2));
 
-/** How likely each of a lemma's senses is, given the capitals in `term`: "turkey" or "Turkey". */
-function weigh(term: string, senses: Candidate[]) {
-  return senses.map((sense) => {
-    const { lemma, spelling, wordClass, field, count } = sense;
-    const rivals = senses.filter((other) => other.spelling === spelling);
-    const earlier = rivals.slice(0, rivals.indexOf(sense));
-    const sameField = earlier.filter((other) => other.field === field).length;
-    // The first sense stands for all those of its word class and spelling.
-    const uses =
-      earlier.length === 0
-        ? (likelyUses(lemma, wordClass) * total(rivals)) / total(senses)
-        : (count + 0.15) * SAME_FIELD_DISCOUNT ** sameField;
+/** Weights the `senses` of one lemma by likelihood, given the casing of `term` ("Turkey"). */
+function weightSenses(term: string, senses: Candidate[]) {
+  const sensesBySpelling = groupBy(senses, ({ spelling }) => spelling);
+  return [...sensesBySpelling.values()].flatMap((group) => {
+    const [{ lemma, wordClass }] = group;
     const share = shareOfUses(term.toLowerCase(), lemma, wordClass);
-    return { ...sense, weight: uses * share * fitOfCapitals(term, sense) };
+    const discountByField = new Map<number, number>();
+    return group.map((sense, index) => {
+      const discount = discountByField.get(sense.field) ?? 1;
+      discountByField.set(sense.field, discount * SAME_FIELD_DISCOUNT);
+      // The sense at index 0 takes the combined frequency of its group.
+      const frequency =
+        index === 0
+          ? (likelyUses(lemma, wordClass) * total(group)) / total(senses)
+          : (sense.count + 0.15) * discount;
+      return { sense, weight: frequency * share * fitOfCapitals(term, sense) };
+    });
   });
 }
 
-const POOR_FIT = 0.01;
-
-function fitOfCapitals(term: string, { lemma, spelling, isName, field, count }: Candidate): number {
+function fitOfCapitals(term: string, { lemma, spelling, synset, field, count }: Candidate): number {
   if (spelling === lemma) {
     return 1;
   }
-  if (isName && field === PERSON_FIELD) {
+  if (synset.isName && field === PERSON_FIELD) {
     return POOR_FIT;
   }
   if (term.startsWith(spelling)) {
@@ -76,21 +81,26 @@ function fitOfCapitals(term: string, { lemma, spelling, isName, field, count }: 
   return count > 0 ? 0.1 : POOR_FIT;
 }
 
-function candidates(term: string) {
+/** Returns the candidate senses of `term`, sorted by descending weight. */
+function rankCandidates(term: string): Candidate[] {
   const word = term.toLowerCase();
-  return WORD_CLASSES.flatMap((wordClass) =>
+  const weightedSenses = WORD_CLASSES.flatMap((wordClass) =>
     [word, ...baseForms(word, wordClass)].flatMap((lemma) =>
-      weigh(term, sensesOfLemma(lemma, wordClass))
+      weightSenses(term, sensesOfLemma(lemma, wordClass))
     )
   );
+  return rankBy(weightedSenses, ({ weight }) => weight).map(({ sense }) => sense);
 }
 
 /** WordNet's senses of a term and of the words that it may be a form of, the likeliest first. */
 export function definitions(term: string): Usage[] {
-  const fitting = preferring(candidates(term), (sense) => fitOfCapitals(term, sense) > POOR_FIT);
-  return rankBy(fitting, ({ weight }) => weight)
+  const fitting = preferring(
+    rankCandidates(term),
+    (sense) => fitOfCapitals(term, sense) > POOR_FIT
+  );
+  return fitting
     .slice(0, MOST_CONSIDERED)
-    .map(({ lemma, spelling, wordClass, isName, definition, examples }) => ({
+    .map(({ lemma, spelling, wordClass, synset: { isName, definition, examples } }) => ({
       partOfSpeech: isName && spelling !== lemma ? "proper noun" : wordClass,
       baseForm: lemma === term.toLowerCase() ? null : spelling,
       meanings: { en: definition },
@@ -99,17 +109,17 @@ export function definitions(term: string): Usage[] {
 }
 
 export function isDefinedInLowerCase(word: string): boolean {
-  return candidates(word).some(({ lemma, spelling }) => spelling === lemma);
+  return rankCandidates(word).some(({ lemma, spelling }) => spelling === lemma);
 }
 
 /** Words whose main sense is also that of `term`: "laboratory" for "labs". */
 export function closeSynonyms(term: string) {
-  const [first] = rankBy(candidates(term), ({ weight }) => weight);
-  if (!first || first.isName) {
+  const [first] = rankCandidates(term);
+  if (!first || first.synset.isName) {
     return [];
   }
-  const { words, wordClass, offset, lemma, spelling } = first;
-  return words
+  const { synset, wordClass, offset, lemma, spelling } = first;
+  return synset.words
     .filter((word) => {
       const senses = wordNetSenses(word, wordClass);
       const count = senses.find((sense) => sense.offset === offset)?.count ?? 0;
@@ -124,7 +134,6 @@ export function closeSynonyms(term: string) {
 
 /** Whether a term's capitals more likely belong to the word than to the start of a sentence. */
 export function readsAsName(term: string): boolean {
-  const [first] =
-    term === term.toLowerCase() ? [] : rankBy(candidates(term), ({ weight }) => weight);
+  const [first] = term === term.toLowerCase() ? [] : rankCandidates(term);
   return first !== undefined && first.spelling !== first.lemma;
 }

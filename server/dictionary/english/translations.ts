@@ -14,16 +14,18 @@ function translationsOfLemma(term: string, lemma: string, readAsName: boolean) {
   const headwords = new Set([lemma, capitalised(lemma), isOwnBase ? term : lemma]);
   return [...headwords].flatMap((headword) =>
     spanishFor(headword).flatMap(([partOfSpeech, meanings]) => {
-      const wordClass = asWordClass(partOfSpeech);
+      // WordNet counts proper nouns as nouns, so "March" would otherwise lose to "march".
+      const isProperNoun = readAsName && partOfSpeech === "proper noun";
+      const wordClass = isProperNoun ? "noun" : asWordClass(partOfSpeech);
       const fit = readAsName === (headword !== lemma) ? 1 : 0.001;
       const uses = wordClass
         ? likelyUses(lemma, wordClass) * shareOfUses(term.toLowerCase(), lemma, wordClass)
         : 0.5;
-      return meanings.map((es, place) => ({
+      return meanings.map((es, index) => ({
         partOfSpeech,
         baseForm: isOwnBase ? null : headword,
         meanings: { es },
-        weight: (uses * fit) / (1 + place) ** 2,
+        weight: (uses * fit) / (1 + index) ** 2,
       }));
     })
   );

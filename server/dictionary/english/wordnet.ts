@@ -51,13 +51,27 @@ function listedSenses(lemma: string, wordClass: WordClass): WordNetSense[] {
 }
 
 /** The tagged texts were American, so "colour" takes the counts of "color". */
-export function wordNetSenses(lemma: string, wordClass: WordClass): WordNetSense[] {
+function readSensesWithCounts(lemma: string, wordClass: WordClass): WordNetSense[] {
   const american = americanSpelling(lemma);
   const twins = american === lemma ? [] : listedSenses(american, wordClass);
   return listedSenses(lemma, wordClass).map((sense) => ({
     ...sense,
     count: sense.count + (twins.find(({ offset }) => offset === sense.offset)?.count ?? 0),
   }));
+}
+
+// One lookup requests the same few lemmas repeatedly.
+const senseCache = new Map<string, readonly WordNetSense[]>();
+const SENSE_CACHE_SIZE = 200;
+
+export function wordNetSenses(lemma: string, wordClass: WordClass): readonly WordNetSense[] {
+  const key = `${wordClass} ${lemma}`;
+  const senses = senseCache.get(key) ?? readSensesWithCounts(lemma, wordClass);
+  if (senseCache.size >= SENSE_CACHE_SIZE) {
+    senseCache.clear();
+  }
+  senseCache.set(key, senses);
+  return senses;
 }
 
 export function timesCounted(lemma: string, wordClass: WordClass): number {
