@@ -5,30 +5,43 @@ import type { EntryField } from "@/domain/records";
 import { revertEntry, type WordEdits } from "@/domain/words";
 import { explainRefusal, workspace, writeWithUndo } from "@/store/workspace";
 
-/** The save that is waiting for its turn at the database, if any. */
-let queued: { target: string; edits: WordEdits; outcome: Promise<string | null> } | null = null;
+interface QueuedSave {
+  /** The word id and the names of the edited fields. */
+  key: string;
+  edits: WordEdits;
+  result: Promise<string | null>;
+}
+
+/** The latest save whose transaction has not started. */
+let queuedSave: QueuedSave | null = null;
+
+function dequeueSave(save: QueuedSave): void {
+  if (queuedSave === save) {
+    queuedSave = null;
+  }
+}
 
 /**
- * Resolves with what to show beside the field if the edits were refused, or else with null. Keystrokes
- * that outrun a slow disk share one write, so saving never falls behind typing.
+ * Resolves with the field's error message if `edits` is rejected, otherwise with null. Consecutive
+ * edits of one field are coalesced into one write, so a slow disk builds no backlog.
  */
 export function saveEdits(wordId: string, edits: WordEdits): Promise<string | null> {
-  const target = [wordId, ...Object.keys(edits)].join();
-  if (queued?.target === target) {
-    queued.edits = edits;
-    return queued.outcome;
+  const key = [wordId, ...Object.keys(edits)].join();
+  if (queuedSave?.key === key) {
+    queuedSave.edits = edits;
+    return queuedSave.result;
   }
-  const writing = workspace().notebook.write((transaction) => {
-    queued = queued === save ? null : queued;
-    return updateWord(transaction, wordId, save.edits);
-  });
-  const save: NonNullable<typeof queued> = {
-    target,
-    edits,
-    outcome: writing.then(() => null, explainRefusal),
-  };
-  queued = save;
-  return save.outcome;
+  const result = workspace()
+    .notebook.write((transaction) => {
+      dequeueSave(save);
+      return updateWord(transaction, wordId, save.edits);
+    })
+    .then(() => null, explainRefusal)
+    // The callback above never runs if BEGIN fails.
+    .finally(() => dequeueSave(save));
+  const save: QueuedSave = { key, edits, result };
+  queuedSave = save;
+  return result;
 }
 
 /** Changes an entry in one tap. Undo puts back its term, its machine text and the `edited` fields. */
