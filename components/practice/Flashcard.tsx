@@ -5,6 +5,7 @@ import { RADIUS, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import type { MeaningLanguage } from "@/domain/languages";
 import { readingLanguage, spokenText } from "@/domain/pronunciation";
 import type { Word } from "@/domain/records";
+import type { TestDirection } from "@/domain/test-session";
 import type { useVoice } from "@/hooks/useVoice";
 
 import { Appear } from "../ui/Appear";
@@ -24,7 +25,7 @@ const NARROW_SCREEN = 300;
 
 interface FlashcardProps {
   word: Word;
-  direction: "termToMeaning" | "meaningToTerm";
+  direction: TestDirection;
   meaningLanguage: MeaningLanguage;
   revealed: boolean;
   onReveal: () => unknown;

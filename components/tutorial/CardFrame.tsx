@@ -43,8 +43,10 @@ export function CardFrame({ card, hint, isPraise, aside, showsFoot, children }: 
   useEffect(() => {
     if (showsFoot && !isCramped) {
       scroller.current?.scrollToEnd({ animated });
+    } else if (!showsFoot && isLandscape) {
+      scroller.current?.scrollTo({ y: 0, animated });
     }
-  }, [animated, isCramped, showsFoot]);
+  }, [animated, isCramped, isLandscape, showsFoot]);
 
   const hintLine = <Hint text={hint} isPraise={isPraise} />;
   const pinsHint = !isLandscape && !isCramped;
@@ -59,8 +61,8 @@ export function CardFrame({ card, hint, isPraise, aside, showsFoot, children }: 
           {t(`tutorial.${card}.sentence`)}
         </Text>
       </View>
-      {aside}
       {!pinsHint && hintLine}
+      {aside}
     </>
   );
   const content = [styles.content, isCompact && styles.compact, isLandscape && styles.belowNext];
@@ -91,7 +93,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: "row" },
   // A browser would otherwise claim a sideways touch inside a scroller before the pager sees it.
   scroller: { flex: 1, ...Platform.select({ web: { touchAction: "pan-y" } }) },
-  side: { maxWidth: "44%", marginRight: -SPACE.large },
+  side: { maxWidth: "48%", marginRight: -SPACE.large },
   content: {
     flexGrow: 1,
     gap: SPACE.medium,

@@ -49,6 +49,7 @@ export function NotesCard({ lesson, isOpen, onTried }: CardProps) {
           )}
         />
         <SampleRows
+          flashOnFill
           lesson={lesson}
           words={words}
           onDeed={(latest) => {

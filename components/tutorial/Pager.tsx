@@ -33,16 +33,17 @@ interface PagerProps {
   /** Follows the finger between whole pages. */
   position: SharedValue<number>;
   onTurn: (index: number) => void;
-  /** Pages that each fill the pager's width. */
+  /** One element per page; each gets the full width of the pager. */
   children: ReactNode[];
 }
 
 export function Pager({ index, position, onTurn, children }: PagerProps) {
-  const lastIndex = children.length - 1;
+  const pageCount = children.length;
+  const lastIndex = pageCount - 1;
   const width = useSharedValue(1);
   const start = useSharedValue(index);
   const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: `${-100 * position.get()}%` }],
+    transform: [{ translateX: `${(-100 * position.get()) / pageCount}%` }],
   }));
 
   useEffect(() => {
@@ -74,7 +75,9 @@ export function Pager({ index, position, onTurn, children }: PagerProps) {
         onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}
         style={styles.window}
       >
-        <Animated.View style={[styles.track, slide]}>{children}</Animated.View>
+        <Animated.View style={[styles.track, { width: `${100 * pageCount}%` }, slide]}>
+          {children}
+        </Animated.View>
       </View>
     </GestureDetector>
   );

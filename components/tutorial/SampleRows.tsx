@@ -26,13 +26,21 @@ export type RowDeed = "highlighted" | "corrected" | "deleted";
 interface SampleRowsProps {
   lesson: Lesson;
   words: TrackedWord[];
+  flashOnFill?: boolean;
   hiddenIn?: (word: Word) => HideMode;
   onPeek?: (word: Word) => void;
   onDeed?: (deed: RowDeed) => void;
 }
 
 /** The rows of a note, working on the lesson's words. */
-export function SampleRows({ lesson, words, hiddenIn, onPeek, onDeed }: SampleRowsProps) {
+export function SampleRows({
+  lesson,
+  words,
+  flashOnFill,
+  hiddenIn,
+  onPeek,
+  onDeed,
+}: SampleRowsProps) {
   const { t } = useTranslation();
   const theme = useTheme();
   const { isCramped } = useRoom();
@@ -90,11 +98,17 @@ export function SampleRows({ lesson, words, hiddenIn, onPeek, onDeed }: SampleRo
               onDelete={remove}
             />
             {word.editedFields.includes("meaning") && (
-              <View style={[styles.source, { backgroundColor: theme.card }]}>
+              <View
+                style={
+                  isCramped
+                    ? styles.sourceBelowRow
+                    : [styles.source, { backgroundColor: theme.card }]
+                }
+              >
                 <SourceTag source="manual" />
               </View>
             )}
-            {!isWaiting(word) && !hiddenIn && <Flash color={theme.accent} strength={0.16} />}
+            {flashOnFill && !isWaiting(word) && <Flash color={theme.accent} strength={0.16} />}
           </View>
         );
       })}
@@ -104,6 +118,7 @@ export function SampleRows({ lesson, words, hiddenIn, onPeek, onDeed }: SampleRo
 
 const styles = StyleSheet.create({
   restore: { margin: SPACE.large },
+  sourceBelowRow: { marginLeft: SPACE.large, marginBottom: SPACE.small },
   source: {
     position: "absolute",
     top: SPACE.medium,

@@ -50,5 +50,5 @@ export function TutorialPage({ card, lesson, isOpen, onTried }: TutorialPageProp
 }
 
 const styles = StyleSheet.create({
-  page: { width: "100%" },
+  page: { flex: 1 },
 });
