@@ -1,9 +1,12 @@
 import type { TrackedWord } from "@/domain/enrichment";
 import { NotebookError } from "@/domain/notebook-error";
 import type { RecordsByTable, TableName } from "@/domain/records";
+import { SUMMARY_FIELDS, type WordSummary } from "@/domain/word-summary";
 
 import type { Reader, SqlValue } from "./sql";
-import { recordFields } from "./tables";
+import { buildJsonFields, buildRecordFields } from "./tables";
+
+const PROGRESS_FIELD = "'progress', json(words.progress)";
 
 // A row crosses from SQLite as one JSON text, which is far quicker than column by column.
 async function selectJson<Item>(
@@ -26,7 +29,7 @@ export function selectRecords<Table extends TableName>(
   clauses: string,
   ...parameters: SqlValue[]
 ): Promise<RecordsByTable[Table][]> {
-  return selectJson(reader, recordFields(table), `${table} ${clauses}`, parameters);
+  return selectJson(reader, buildRecordFields(table), `${table} ${clauses}`, parameters);
 }
 
 /** Words with this device's enrichment progress. */
@@ -35,7 +38,16 @@ export function selectTrackedWords(
   clauses: string,
   ...parameters: SqlValue[]
 ): Promise<TrackedWord[]> {
-  const fields = `${recordFields("words")}, 'progress', json(words.progress)`;
+  const fields = `${buildRecordFields("words")}, ${PROGRESS_FIELD}`;
+  return selectJson(reader, fields, `words ${clauses}`, parameters);
+}
+
+export function selectWordSummaries(
+  reader: Reader,
+  clauses: string,
+  ...parameters: SqlValue[]
+): Promise<WordSummary[]> {
+  const fields = `${buildJsonFields("words", SUMMARY_FIELDS)}, ${PROGRESS_FIELD}`;
   return selectJson(reader, fields, `words ${clauses}`, parameters);
 }
 

@@ -56,10 +56,16 @@ const AS_JSON: Record<ColumnKind, (expression: string) => string> = {
   boolean: (expression) => `json(iif(${expression}, 'true', 'false'))`,
 };
 
-/** The arguments of a `json_object` call that yields one whole record. */
-export function recordFields(table: TableName): string {
-  const stored = Object.entries<ColumnKind>(COLUMNS[table]).map(
-    ([name, kind]) => `'${name}', ${AS_JSON[kind](`${table}.${name}`)}`
-  );
-  return [...stored, `'deleted', ${AS_JSON.boolean(IS_DELETED[table])}`].join(", ");
+/** Builds the `json_object` arguments for the columns of `table` that `columnNames` lists. */
+export function buildJsonFields(table: TableName, columnNames: readonly string[]): string {
+  return Object.entries<ColumnKind>(COLUMNS[table])
+    .filter(([name]) => columnNames.includes(name))
+    .map(([name, kind]) => `'${name}', ${AS_JSON[kind](`${table}.${name}`)}`)
+    .join(", ");
+}
+
+/** Builds the `json_object` arguments for one complete record of `table`. */
+export function buildRecordFields(table: TableName): string {
+  const storedFields = buildJsonFields(table, Object.keys(COLUMNS[table]));
+  return `${storedFields}, 'deleted', ${AS_JSON.boolean(IS_DELETED[table])}`;
 }

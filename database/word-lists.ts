@@ -12,7 +12,7 @@ import { readLibrary } from "./library";
 import { createNote, deleteNote } from "./notes";
 import { addWords, idsOf } from "./placement";
 import { LIST, type Reader, type Transaction } from "./sql";
-import { deleteWords, readNotePage } from "./words";
+import { deleteWords, readNoteWords } from "./words";
 
 export async function previewImport(
   reader: Reader,
@@ -100,7 +100,7 @@ export async function readExport(reader: Reader, scope: ExportScope) {
   const { name, emptyFolders, notes: outlined } = outlineOfScope(await readLibrary(reader), scope);
   const notes: ExportedList["notes"] = [];
   for (const { id, folder, title, lang } of outlined) {
-    notes.push({ folder, title, lang, words: (await readNotePage(reader, id))?.words ?? [] });
+    notes.push({ folder, title, lang, words: await readNoteWords(reader, id) });
   }
   return { name, notes, emptyFolders };
 }

@@ -3,12 +3,21 @@ import { NotebookError } from "@/domain/notebook-error";
 import type { Note, Word } from "@/domain/records";
 import { markDeleted } from "@/domain/stamps";
 import { identityKey } from "@/domain/word-identity";
+import type { WordSummary } from "@/domain/word-summary";
 import { editWord, type WordEdits } from "@/domain/words";
 
 import { saveWords } from "./save";
-import { findRecord, requireLive, selectRecords, selectTrackedWords } from "./select";
+import {
+  findRecord,
+  requireLive,
+  selectRecords,
+  selectTrackedWords,
+  selectWordSummaries,
+} from "./select";
 import { LIST, type Reader, type Transaction } from "./sql";
 import { IS_LIVE_WORD } from "./tables";
+
+const NOTE_WORDS_CLAUSES = `WHERE noteId = ? AND ${IS_LIVE_WORD} ORDER BY createdAt, id`;
 
 /** Those of the words that are not deleted, in the order they were added. */
 export function readLiveWords(reader: Reader, ids: readonly string[]): Promise<TrackedWord[]> {
@@ -22,19 +31,20 @@ export function readLiveWords(reader: Reader, ids: readonly string[]): Promise<T
 export interface NotePage {
   note: Note;
   /** In the order they were added. */
-  words: TrackedWord[];
+  words: WordSummary[];
 }
 
 export async function readNotePage(reader: Reader, noteId: string): Promise<NotePage | null> {
   const [note, words] = await Promise.all([
     findRecord(reader, "notes", noteId),
-    selectTrackedWords(
-      reader,
-      "WHERE noteId = ? AND deletedAt IS NULL ORDER BY createdAt, id",
-      noteId
-    ),
+    selectWordSummaries(reader, NOTE_WORDS_CLAUSES, noteId),
   ]);
   return note && !note.deleted ? { note, words } : null;
+}
+
+/** Reads the complete records of a note's live words, in insertion order. */
+export function readNoteWords(reader: Reader, noteId: string): Promise<TrackedWord[]> {
+  return selectTrackedWords(reader, NOTE_WORDS_CLAUSES, noteId);
 }
 
 export async function readWordIds(reader: Reader, noteId: string): Promise<string[]> {

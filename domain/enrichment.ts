@@ -28,7 +28,7 @@ export interface TrackedWord extends Word {
   progress: EnrichmentProgress | null;
 }
 
-export function isWaiting(word: Word): boolean {
+export function isWaiting(word: Pick<Word, "enrichState">): boolean {
   return word.enrichState === "pending" || word.enrichState === "enriching";
 }
 

@@ -1,6 +1,6 @@
 import { usesLatinScript, type StudyLanguage } from "./languages";
-import type { Word } from "./records";
 import { searchWords, toHiragana } from "./search";
+import type { WordSummary } from "./word-summary";
 
 export const HIDE_MODES = ["off", "meanings", "terms"] as const;
 export type HideMode = (typeof HIDE_MODES)[number];
@@ -19,23 +19,26 @@ export interface NoteView {
 
 export const WHOLE_NOTE: NoteView = { filter: "all", sort: "added", query: "" };
 
-const FILTER_RULES: Record<WordFilter, (word: Word) => boolean> = {
+const FILTER_RULES: Record<WordFilter, (word: WordSummary) => boolean> = {
   all: () => true,
   highlighted: (word) => word.highlighted,
   mistakes: (word) => word.mistakeCount > 0,
   unenriched: (word) => word.enrichState !== "done",
 };
 
-export function filterWords<Item extends Word>(words: Item[], filter: WordFilter): Item[] {
+export function filterWords<Item extends WordSummary>(words: Item[], filter: WordFilter): Item[] {
   return words.filter(FILTER_RULES[filter]);
 }
 
 /** Japanese is ordered by its kana and Chinese by its pinyin, as their dictionaries are. */
-function sortText({ term, reading, lang }: Word): string {
+function sortText({ term, reading, lang }: WordSummary): string {
   return usesLatinScript(lang) ? term : toHiragana(reading ?? term);
 }
 
-function sortAlphabetically<Item extends Word>(words: Item[], language: StudyLanguage): Item[] {
+function sortAlphabetically<Item extends WordSummary>(
+  words: Item[],
+  language: StudyLanguage
+): Item[] {
   const collator = new Intl.Collator(language, { ignorePunctuation: true });
   return words
     .map((word) => ({ word, text: sortText(word) }))
@@ -44,7 +47,7 @@ function sortAlphabetically<Item extends Word>(words: Item[], language: StudyLan
 }
 
 /** The rows of a note as the learner sees them. `words` come in the order they were added. */
-export function arrangeWords<Item extends Word>(
+export function arrangeWords<Item extends WordSummary>(
   words: Item[],
   language: StudyLanguage,
   { filter, sort, query }: NoteView
@@ -56,7 +59,7 @@ export function arrangeWords<Item extends Word>(
 const ONE_LINE = 40;
 
 /** Whether enough meanings run past one line for every row to get two. */
-export function hasLongMeanings(words: Word[]): boolean {
+export function hasLongMeanings(words: WordSummary[]): boolean {
   const long = words.filter((word) => (word.meaning?.length ?? 0) > ONE_LINE);
   return long.length > words.length / 10;
 }

@@ -1,6 +1,8 @@
 import type { Word } from "./records";
 import { straightenApostrophes } from "./word-identity";
 
+type SearchableWord = Pick<Word, "term" | "reading" | "meaning">;
+
 const KATAKANA_OFFSET = 0x60;
 
 export function toHiragana(text: string): string {
@@ -28,7 +30,7 @@ function foldTightly(text: string): string {
 }
 
 /** What a word is found by. It starts with the term, so that terms can be searched by prefix. */
-export function searchKey(word: Pick<Word, "term" | "reading" | "meaning">): string {
+export function searchKey(word: SearchableWord): string {
   const parts = [foldTightly(word.term), foldTightly(word.reading ?? ""), fold(word.meaning ?? "")];
   return parts.join("\n");
 }
@@ -38,7 +40,7 @@ export function searchNeedles(query: string): { tight: string; loose: string } {
   return { tight: foldTightly(query), loose: fold(query) };
 }
 
-export function searchWords<Item extends Word>(words: Item[], query: string): Item[] {
+export function searchWords<Item extends SearchableWord>(words: Item[], query: string): Item[] {
   const { tight, loose } = searchNeedles(query);
   if (loose === "") {
     return words;

@@ -1,11 +1,12 @@
 import { useState } from "react";
 
-import { isWaiting, type TrackedWord } from "@/domain/enrichment";
+import { isWaiting } from "@/domain/enrichment";
+import type { WordSummary } from "@/domain/word-summary";
 
 import { useAppSelector } from "./useStore";
 
 /** Why waiting words are not being filled in just now, or null when they are. */
-export function useWaitReason(words: TrackedWord[]) {
+export function useWaitReason(words: WordSummary[]) {
   const pause = useAppSelector(({ activity }) =>
     activity.isOnline ? activity.enrichmentPause : "offline"
   );
@@ -17,7 +18,7 @@ export function useWaitReason(words: TrackedWord[]) {
 }
 
 /** How far the present run of filling has come, counted from when the note last had none waiting. */
-export function useFillProgress(words: TrackedWord[]) {
+export function useFillProgress(words: WordSummary[]) {
   const waiting = words.filter(isWaiting).length;
   const [run, setRun] = useState({ waiting, total: waiting });
   if (waiting !== run.waiting) {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { TrackedWord } from "@/domain/enrichment";
+import type { WordSummary } from "@/domain/word-summary";
 import { useWaitReason } from "@/hooks/useFillProgress";
 
 import { Button } from "../ui/Button";
@@ -9,7 +9,7 @@ import { Notice, type NoticeProps } from "../ui/Notice";
 import { retry } from "./word-actions";
 
 interface FillNoticeProps extends Pick<NoticeProps, "inset"> {
-  words: TrackedWord[];
+  words: WordSummary[];
   /** What takes its place when there is nothing to say. */
   children?: ReactNode;
 }

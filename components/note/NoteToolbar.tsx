@@ -9,7 +9,7 @@ import {
   WORD_SORTS,
   type WordFilter,
 } from "@/domain/note-view";
-import type { Word } from "@/domain/records";
+import type { WordSummary } from "@/domain/word-summary";
 import type { NoteViewControls } from "@/hooks/useNoteView";
 
 import { choose, type Choice } from "../sheets/menu";
@@ -36,7 +36,7 @@ function ChoiceChip<Value>({ title, choices, value, onChange, ...chip }: ChoiceC
   );
 }
 
-export function NoteToolbar({ words, view }: { words: Word[]; view: NoteViewControls }) {
+export function NoteToolbar({ words, view }: { words: WordSummary[]; view: NoteViewControls }) {
   const { t } = useTranslation();
   const { filter, sort, query } = view.arrangement;
   const countOf = (value: WordFilter) => filterWords(words, value).length;

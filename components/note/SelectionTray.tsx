@@ -1,18 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { Note, Word } from "@/domain/records";
+import type { Note } from "@/domain/records";
+import type { WordSummary } from "@/domain/word-summary";
 
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { Tray } from "../ui/Tray";
 import { copyToAnotherNote, moveToAnotherNote } from "./placing";
-import { highlightMany, refill, removeWords } from "./word-actions";
+import { highlightMany, removeWords, requestRefill } from "./word-actions";
 
 interface SelectionTrayProps {
   note: Note;
-  words: Word[];
+  words: WordSummary[];
   onActed: () => void;
 }
 
@@ -32,7 +33,7 @@ export function SelectionTray({ note, words, onActed }: SelectionTrayProps) {
       label: t("words.copy"),
       run: () => copyToAnotherNote(note, words),
     },
-    { icon: "sparkle", tone: "ink", label: t("words.refill"), run: () => refill(words) },
+    { icon: "sparkle", tone: "ink", label: t("words.refill"), run: () => requestRefill(words) },
     { icon: "trash", tone: "danger", label: t("common.delete"), run: () => removeWords(words) },
   ] as const;
 

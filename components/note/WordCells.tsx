@@ -3,10 +3,11 @@ import { PixelRatio, StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACE } from "@/constants/layout";
 import { TYPE } from "@/constants/type";
-import { isWaiting, type TrackedWord } from "@/domain/enrichment";
+import { isWaiting } from "@/domain/enrichment";
 import type { MeaningLanguage } from "@/domain/languages";
 import type { HideMode } from "@/domain/note-view";
 import { readingLanguage } from "@/domain/pronunciation";
+import type { WordSummary } from "@/domain/word-summary";
 import { useTheme } from "@/hooks/useTheme";
 
 import { Text } from "../ui/Text";
@@ -26,7 +27,7 @@ function Mask({ label, lineHeight }: { label: string; lineHeight: number }) {
 }
 
 export interface WordCellsProps {
-  word: TrackedWord;
+  word: WordSummary;
   hide: HideMode;
   meaningLanguage: MeaningLanguage;
   meaningLines: number;

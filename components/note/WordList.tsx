@@ -2,9 +2,9 @@ import type { LegendListRef } from "@legendapp/list/react-native";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { TrackedWord } from "@/domain/enrichment";
 import { hasLongMeanings, type HideMode, type NoteView } from "@/domain/note-view";
 import type { Note } from "@/domain/records";
+import type { WordSummary } from "@/domain/word-summary";
 import { usePeek } from "@/hooks/usePeek";
 import type { Selection } from "@/hooks/useSelection";
 import { useAppDispatch, useAppSelector, useSettings } from "@/hooks/useStore";
@@ -17,14 +17,14 @@ import { WordRow, wordRowHeight } from "./WordRow";
 
 interface WordListProps {
   note: Note;
-  words: TrackedWord[];
+  words: WordSummary[];
   arrangement: NoteView;
   hide: HideMode;
   selection: Selection;
 }
 
-const deleteOne = (word: TrackedWord) => removeWords([word]);
-const retryOne = (word: TrackedWord) => retry([word]);
+const deleteOne = (word: WordSummary) => removeWords([word]);
+const retryOne = (word: WordSummary) => retry([word]);
 
 export function WordList({ note, words, arrangement, hide, selection }: WordListProps) {
   const { t } = useTranslation();
@@ -49,9 +49,9 @@ export function WordList({ note, words, arrangement, hide, selection }: WordList
     }
   }, [addedIndex, dispatch]);
 
-  const hiddenIn = (word: TrackedWord) => (`${hide} ${word.id}` === peekedId ? "off" : hide);
+  const hiddenIn = (word: WordSummary) => (`${hide} ${word.id}` === peekedId ? "off" : hide);
 
-  function press(word: TrackedWord) {
+  function press(word: WordSummary) {
     if (selection.ids) {
       selection.toggle(word.id);
     } else if (hiddenIn(word) === "off") {
@@ -61,7 +61,7 @@ export function WordList({ note, words, arrangement, hide, selection }: WordList
     }
   }
 
-  function select(word: TrackedWord) {
+  function select(word: WordSummary) {
     tap();
     selection.toggle(word.id);
   }

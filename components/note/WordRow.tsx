@@ -3,7 +3,8 @@ import { PixelRatio, StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACE } from "@/constants/layout";
 import { TYPE } from "@/constants/type";
-import { isWaiting, type TrackedWord } from "@/domain/enrichment";
+import { isWaiting } from "@/domain/enrichment";
+import type { WordSummary } from "@/domain/word-summary";
 import { useTheme } from "@/hooks/useTheme";
 
 import { CheckMark } from "../ui/CheckMark";
@@ -20,7 +21,7 @@ export function wordRowHeight(meaningLines: number): number {
   return Math.ceil(text * PixelRatio.getFontScale()) + (meaningLines > 1 ? 10 : 18);
 }
 
-type WordHandler = (word: TrackedWord) => unknown;
+type WordHandler = (word: WordSummary) => unknown;
 
 export interface WordRowProps extends WordCellsProps {
   /** Set while the learner selects many. */

@@ -15,6 +15,7 @@ import { deleteWords } from "@/database/words";
 import { LIMITS } from "@/domain/limits";
 import type { Note, Word } from "@/domain/records";
 import { sequelTitle } from "@/domain/titles";
+import type { WordSummary } from "@/domain/word-summary";
 import type { WordDraft } from "@/domain/words";
 import { offerUndo, showToast } from "@/services/device/toast";
 import { browsingChanged } from "@/store/browsing";
@@ -117,7 +118,7 @@ function pickOtherNote(title: string, { id, lang, folderId }: Note) {
 }
 
 /** Resolves with false when the learner chose no note. */
-export async function copyToAnotherNote(source: Note, words: Word[]): Promise<boolean> {
+export async function copyToAnotherNote(source: Note, words: WordSummary[]): Promise<boolean> {
   const target = await pickOtherNote(t("placing.copyTo"), source);
   if (target) {
     report("copied", await placeWords(copyWords, target.id, words), takeBack);
@@ -125,7 +126,7 @@ export async function copyToAnotherNote(source: Note, words: Word[]): Promise<bo
   return Boolean(target);
 }
 
-export async function moveToAnotherNote(source: Note, words: Word[]): Promise<boolean> {
+export async function moveToAnotherNote(source: Note, words: WordSummary[]): Promise<boolean> {
   const target = await pickOtherNote(t("placing.moveTo"), source);
   if (target) {
     report("moved", await placeWords(moveWords, target.id, words), async (moved) =>

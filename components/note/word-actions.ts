@@ -4,30 +4,31 @@ import { t } from "i18next";
 import { refillWords, retryWords } from "@/database/enrichment-queue";
 import { idsOf } from "@/database/placement";
 import type { Transaction } from "@/database/sql";
-import { changeWords, deleteWords, highlightWords } from "@/database/words";
+import { changeWords, deleteWords, highlightWords, readLiveWords } from "@/database/words";
 import { refillKind } from "@/domain/enrichment";
 import type { Word } from "@/domain/records";
+import type { WordSummary } from "@/domain/word-summary";
 import { revertEntry } from "@/domain/words";
 import { offerUndo, showToast } from "@/services/device/toast";
 import { browsingChanged } from "@/store/browsing";
 import { store } from "@/store/store";
-import { writeNotebook, writeWithUndo } from "@/store/workspace";
+import { workspace, writeNotebook, writeWithUndo } from "@/store/workspace";
 
 import { confirm } from "../sheets/confirm";
 import { restoreToNote } from "./placing";
 
 /** `list` is what Previous and Next walk through; an empty one stands for the word's whole note. */
-export function openWord(id: string, list: Word[]) {
+export function openWord(id: string, list: WordSummary[]) {
   store.dispatch(browsingChanged({ wordIds: idsOf(list) }));
   router.navigate(`/word/${id}`);
 }
 
-export function toggleHighlight({ id, highlighted }: Word) {
+export function toggleHighlight({ id, highlighted }: WordSummary) {
   return writeNotebook((transaction) => highlightWords(transaction, [id], !highlighted));
 }
 
 /** Highlights them all, or clears them when all are highlighted already. */
-export function highlightMany(words: Word[]) {
+export function highlightMany(words: WordSummary[]) {
   const highlighted = !words.every((word) => word.highlighted);
   return writeWithUndo(
     t(highlighted ? "words.highlighted" : "words.unhighlighted", { count: words.length }),
@@ -37,7 +38,7 @@ export function highlightMany(words: Word[]) {
 }
 
 /** Deletes words of one note. Resolves with whether it did. */
-export async function removeWords(words: Word[]): Promise<boolean> {
+export async function removeWords(words: WordSummary[]): Promise<boolean> {
   const deleted =
     (await writeNotebook((transaction) => deleteWords(transaction, idsOf(words)))) ?? [];
   const [first] = deleted;
@@ -51,7 +52,7 @@ export async function removeWords(words: Word[]): Promise<boolean> {
   return Boolean(first);
 }
 
-export function retry(words: Word[]) {
+export function retry(words: WordSummary[]) {
   return writeNotebook((transaction) => retryWords(transaction, idsOf(words)));
 }
 
@@ -63,7 +64,10 @@ export function undoRefill(transaction: Transaction, before: Word[]) {
 }
 
 /** Fills the words' empty fields or, when none has any, offers to rewrite their machine text. */
-export async function refill(words: Word[]): Promise<boolean> {
+export async function requestRefill(summaries: WordSummary[]): Promise<boolean> {
+  const words = await workspace().notebook.read((reader) =>
+    readLiveWords(reader, idsOf(summaries))
+  );
   const kind = words.some((word) => refillKind(word) === "fill") ? "fill" : "rewrite";
   const count = words.filter((word) => refillKind(word) === kind).length;
   if (count === 0) {

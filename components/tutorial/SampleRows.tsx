@@ -94,8 +94,8 @@ export function SampleRows({
               meaningLanguage={meaningLanguage}
               meaningLines={isCramped ? 2 : 1}
               onPress={() => (hide === "off" ? correct(word) : onPeek?.(word))}
-              onHighlight={highlight}
-              onDelete={remove}
+              onHighlight={() => highlight(word)}
+              onDelete={() => remove(word)}
             />
             {word.editedFields.includes("meaning") && (
               <View

@@ -13,7 +13,7 @@ import { useHasLasted } from "@/hooks/useHasLasted";
 import { useSettings } from "@/hooks/useStore";
 import { writeNotebook } from "@/store/workspace";
 
-import { refill, undoRefill } from "../note/word-actions";
+import { requestRefill, undoRefill } from "../note/word-actions";
 import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
 import { Notice } from "../ui/Notice";
@@ -39,7 +39,7 @@ export function EntryFooter({ word, hasVoice, onRefill }: EntryFooterProps) {
 
   async function startRefill() {
     onRefill();
-    setBeforeRefill((await refill([word])) ? word : null);
+    setBeforeRefill((await requestRefill([word])) ? word : null);
   }
 
   function undo(before: TrackedWord) {

@@ -3,7 +3,7 @@ import { readLibrary } from "@/database/library";
 import type { Notebook } from "@/database/notebook";
 import { selectRecords } from "@/database/select";
 import { countUnsent } from "@/database/sync-outbox";
-import { readNotePage } from "@/database/words";
+import { readNoteWords } from "@/database/words";
 import type { SignedIn } from "@/domain/account";
 import type { RecordLists } from "@/domain/sync/wire";
 import { createApi, RequestError, type Api } from "@/services/api";
@@ -90,7 +90,7 @@ export async function createDevice(
     },
     unsent: () => read(countUnsent),
     library: () => read(readLibrary),
-    words: async (noteId: string) => (await read((reader) => readNotePage(reader, noteId)))?.words,
+    words: (noteId: string) => read((reader) => readNoteWords(reader, noteId)),
     records: (): Promise<RecordLists> =>
       read(async (reader) => ({
         folders: await selectRecords(reader, "folders", "ORDER BY id"),

@@ -32,7 +32,7 @@ export async function createEnrichingDevice(
   let worker = startWorker();
   device.link.isOnline = true;
   const note = await seedNote(device.app().parts.notebook, [], { lang });
-  const words = async () => (await device.words(note.id)) ?? [];
+  const words = () => device.words(note.id);
   const untilEvery = (holds: (word: TrackedWord) => unknown) =>
     until(async () => (await words()).every(holds));
 

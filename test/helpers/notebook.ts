@@ -6,7 +6,7 @@ import { openNotebook, type Notebook } from "@/database/notebook";
 import { createNote, type NoteDraft } from "@/database/notes";
 import { addWords } from "@/database/placement";
 import type { Connection, SqlValue } from "@/database/sql";
-import { readNotePage } from "@/database/words";
+import { readNoteWords } from "@/database/words";
 import type { Clock } from "@/domain/clock";
 import type { WordDraft } from "@/domain/words";
 
@@ -60,8 +60,7 @@ export async function seedNote(
   });
   const add = (...more: WordSeed[]) =>
     notebook.write((transaction) => addWords(transaction, note.id, more.map(toDraft)));
-  const words = async () =>
-    (await notebook.read((reader) => readNotePage(reader, note.id)))?.words ?? [];
+  const words = () => notebook.read((reader) => readNoteWords(reader, note.id));
   const terms = async () => (await words()).map(({ term }) => term);
   async function word(term: string) {
     const found = (await words()).find((candidate) => candidate.term === term);

@@ -114,7 +114,7 @@ test("two devices that take turns at enriching one word finish it", async () => 
   await note.add("zorblat");
   await takeStep(phone);
   await tablet.sync();
-  expect((await tablet.words(note.id))?.at(-1)).toMatchObject({ enrichState: "enriching" });
+  expect((await tablet.words(note.id)).at(-1)).toMatchObject({ enrichState: "enriching" });
 
   for (const device of [tablet, phone, tablet]) {
     await takeStep(device);
