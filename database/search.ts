@@ -6,11 +6,15 @@ import { IS_LIVE_WORD } from "./tables";
 
 export const MOST_MATCHES = 50;
 
-export type WordMatch = Pick<Word, "id" | "noteId" | "term" | "lang" | "reading" | "meaning">;
+export interface WordMatch extends Pick<Word, "id" | "term" | "lang" | "reading" | "meaning"> {
+  noteTitle: string;
+}
 
-function matching(condition: string): string {
+function buildMatchQuery(condition: string): string {
   return `SELECT * FROM (
-    SELECT id, noteId, term, lang, reading, meaning FROM words INDEXED BY wordsBySearchKey
+    SELECT id, term, lang, reading, meaning,
+      (SELECT title FROM notes WHERE notes.id = noteId) AS noteTitle
+    FROM words INDEXED BY wordsBySearchKey
     WHERE ${condition} AND ${IS_LIVE_WORD} ORDER BY searchKey LIMIT ${MOST_MATCHES})`;
 }
 
@@ -24,7 +28,7 @@ export async function findWords(reader: Reader, query: string): Promise<WordMatc
   const contains =
     tight === loose ? "instr(searchKey, ?2)" : "(instr(searchKey, ?1) OR instr(searchKey, ?2))";
   return reader.query<WordMatch>(
-    `${matching(startsWith)} UNION ALL ${matching(`${contains} AND NOT ${startsWith}`)}
+    `${buildMatchQuery(startsWith)} UNION ALL ${buildMatchQuery(`${contains} AND NOT ${startsWith}`)}
      LIMIT ${MOST_MATCHES}`,
     tight,
     loose

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { showFolderMenu } from "@/components/library/folder-actions";
-import { LibraryRows } from "@/components/library/LibraryRows";
+import { LibraryList } from "@/components/library/LibraryList";
 import { createAndOpenNote } from "@/components/library/note-actions";
 import { describe } from "@/components/library/summaries";
 import { Missing } from "@/components/navigation/Missing";
@@ -10,7 +10,6 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { goBack, Screen } from "@/components/ui/Screen";
-import { ScreenScroll } from "@/components/ui/ScreenScroll";
 import { Tray } from "@/components/ui/Tray";
 import { useLibrary } from "@/hooks/useLibrary";
 
@@ -24,6 +23,13 @@ export default function FolderScreen() {
   if (!folder) {
     return <Missing title={t("missing.folder")} view={view} />;
   }
+  const emptyState = (
+    <EmptyState
+      icon="folder"
+      title={t("library.emptyFolder")}
+      message={t("library.emptyFolderHint")}
+    />
+  );
   return (
     <Screen
       title={folder.name}
@@ -36,16 +42,7 @@ export default function FolderScreen() {
         />
       }
     >
-      <ScreenScroll>
-        <LibraryRows title={t("library.notes")} items={notes} />
-        {notes.length === 0 && (
-          <EmptyState
-            icon="folder"
-            title={t("library.emptyFolder")}
-            message={t("library.emptyFolderHint")}
-          />
-        )}
-      </ScreenScroll>
+      <LibraryList items={{ notes }} footer={notes.length === 0 ? emptyState : undefined} />
       <Tray>
         <Button
           grow

@@ -1,48 +1,28 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
+import { SPACE } from "@/constants/layout";
 import type { Library } from "@/database/library";
-import { useAppSelector } from "@/hooks/useStore";
+import { useLibrarySearch } from "@/hooks/useLibrarySearch";
 
+import { useTabBarHeight } from "../navigation/tabs";
+import { WaitingScans } from "../scan/WaitingScans";
 import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
-import { EmptyState } from "../ui/EmptyState";
-import { Loading } from "../ui/Loading";
+import { EmptyLibrary } from "./EmptyLibrary";
 import { askForNewFolder } from "./folder-actions";
-import { LibraryRows } from "./LibraryRows";
-import { createAndOpenNote, startTypingInNewNote } from "./note-actions";
+import { LibraryList } from "./LibraryList";
+import { createAndOpenNote } from "./note-actions";
+import { SCAN_BUTTON_CLEARANCE, ScanButton } from "./ScanButton";
+import { SearchStatus } from "./SearchStatus";
+import { SyncNotice } from "./SyncNotice";
 
-function NoNotes() {
-  const { t } = useTranslation();
-  const isFetching = useAppSelector(
-    ({ activity: { sync } }) => !sync.hasPulled && sync.state === "syncing"
-  );
-  if (isFetching) {
-    return <Loading message={t("library.fetching")} />;
-  }
-  return (
-    <EmptyState title={t("library.empty")}>
-      <Button
-        grow
-        icon="camera"
-        label={t("library.scanPage")}
-        onPress={() => router.navigate("/scan")}
-      />
-      <Button
-        grow
-        kind="secondary"
-        icon="edit"
-        label={t("library.addWord")}
-        onPress={startTypingInNewNote}
-      />
-    </EmptyState>
-  );
-}
-
-export function LibraryContents({ library: { folders, notes } }: { library: Library }) {
+function LibraryHeader() {
   const { t } = useTranslation();
   return (
-    <>
+    <View style={styles.header}>
+      <SyncNotice />
+      <WaitingScans />
       <ButtonRow>
         <Button
           grow
@@ -59,12 +39,37 @@ export function LibraryContents({ library: { folders, notes } }: { library: Libr
           onPress={createAndOpenNote}
         />
       </ButtonRow>
-      <LibraryRows title={t("library.folders")} items={folders} />
-      <LibraryRows
-        title={t("library.notes")}
-        items={notes.filter((note) => note.folderId === null)}
+    </View>
+  );
+}
+
+/** Lists the folders and unfiled notes, or the search results when `query` is not blank. */
+export function LibraryContents({ library, query }: { library: Library; query: string }) {
+  const tabBarHeight = useTabBarHeight();
+  const search = useLibrarySearch(library, query);
+  const { folders, notes } = library;
+  const isSearching = query.trim() !== "";
+  const hasScanButton = notes.length > 0 && !isSearching;
+
+  const searchProps = { items: search.matches, footer: <SearchStatus search={search} /> };
+  const browseProps = {
+    items: { folders, notes: notes.filter((note) => note.folderId === null) },
+    header: <LibraryHeader />,
+    footer: notes.length === 0 ? <EmptyLibrary /> : undefined,
+  };
+
+  return (
+    <>
+      <LibraryList
+        {...(isSearching ? searchProps : browseProps)}
+        scrollResetKey={query}
+        bottomInset={tabBarHeight + (hasScanButton ? SCAN_BUTTON_CLEARANCE : 0)}
       />
-      {notes.length === 0 && <NoNotes />}
+      {hasScanButton && <ScanButton />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: 20, paddingTop: SPACE.small },
+});

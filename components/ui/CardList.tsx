@@ -4,8 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACE } from "@/constants/layout";
 
-import { Card } from "./Card";
-import { Hairline } from "./Hairline";
+import { CardSegment } from "./CardSegment";
 
 type ListOptions<Item> = Pick<LegendListProps<Item>, "estimatedItemSize" | "getFixedItemSize">;
 
@@ -23,19 +22,10 @@ export function CardList<Item extends { id: string }>({
   renderRow,
   ...options
 }: CardListProps<Item>) {
-  const lastIndex = items.length - 1;
   const renderItem = ({ item, index }: { item: Item; index: number }) => (
-    <Card
-      role="listitem"
-      style={[index > 0 && styles.continues, index < lastIndex && styles.goesOn]}
-    >
+    <CardSegment role="listitem" index={index} rowCount={items.length}>
       {renderRow(item)}
-      {index > 0 && (
-        <View style={styles.divider}>
-          <Hairline />
-        </View>
-      )}
-    </Card>
+    </CardSegment>
   );
 
   return (
@@ -63,7 +53,4 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   scroller: { flex: 1 },
-  continues: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  goesOn: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  divider: { position: "absolute", top: 0, right: 0, left: 0 },
 });

@@ -2,20 +2,34 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import type { FolderSummary, NoteSummary } from "@/database/library";
+import type { WordMatch } from "@/database/search";
 
+import { openWord } from "../note/word-actions";
 import { showMenu } from "../sheets/menu";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Row";
-import { RowGroup } from "../ui/RowGroup";
-import { Section } from "../ui/Section";
 import { showFolderMenu } from "./folder-actions";
 import { noteMenuItems, openNote } from "./note-actions";
-import { describe } from "./summaries";
+import { describe, joinFacts } from "./summaries";
 
-type LibraryItem = FolderSummary | NoteSummary;
+export type LibraryItem = FolderSummary | NoteSummary | WordMatch;
 
-function LibraryRow({ item }: { item: LibraryItem }) {
+export function LibraryRow({ item }: { item: LibraryItem }) {
   const { t } = useTranslation();
+
+  if ("term" in item) {
+    return (
+      <Row
+        strong
+        title={item.term}
+        lang={item.lang}
+        detail={joinFacts(item.reading, item.meaning)}
+        value={item.noteTitle}
+        onPress={() => openWord(item.id, [])}
+      />
+    );
+  }
+
   const isNote = "title" in item;
   const name = isNote ? item.title : item.name;
   return (
@@ -36,20 +50,5 @@ function LibraryRow({ item }: { item: LibraryItem }) {
         />
       }
     />
-  );
-}
-
-/** A titled card of folders or notes, or nothing when there are none. */
-export function LibraryRows({ title, items }: { title: string; items: LibraryItem[] }) {
-  return (
-    items.length > 0 && (
-      <Section title={title}>
-        <RowGroup>
-          {items.map((item) => (
-            <LibraryRow key={item.id} item={item} />
-          ))}
-        </RowGroup>
-      </Section>
-    )
   );
 }
