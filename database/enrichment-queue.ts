@@ -69,6 +69,14 @@ export function retryWords(transaction: Transaction, ids: string[]) {
   );
 }
 
+export function dismissFailures(transaction: Transaction, ids: string[]) {
+  return advanceWords(transaction, ids, (word) =>
+    word.enrichState === "failed"
+      ? { ...word, progress: { ...word.progress, isDismissed: true } }
+      : null
+  );
+}
+
 /** Queues those of the words for which Refill has this kind of work. */
 export function refillWords(transaction: Transaction, ids: string[], kind: "fill" | "rewrite") {
   return advanceWords(transaction, ids, (word, now) =>

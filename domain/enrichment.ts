@@ -21,6 +21,8 @@ export interface EnrichmentProgress {
   failures?: number;
   dueAt?: number;
   silence?: AiSilence;
+  /** The learner closed the notice that reported this word as failed. */
+  isDismissed?: boolean;
 }
 
 /** A waiting word has no progress until the dictionary has been asked. */

@@ -1,8 +1,10 @@
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { dismissFailures } from "@/database/enrichment-queue";
+import { idsOf } from "@/database/placement";
 import type { WordSummary } from "@/domain/word-summary";
 import { useWaitReason } from "@/hooks/useFillProgress";
+import { writeNotebook } from "@/store/workspace";
 
 import { Button } from "../ui/Button";
 import { Notice, type NoticeProps } from "../ui/Notice";
@@ -10,38 +12,44 @@ import { retry } from "./word-actions";
 
 interface FillNoticeProps extends Pick<NoticeProps, "inset"> {
   words: WordSummary[];
-  /** What takes its place when there is nothing to say. */
-  children?: ReactNode;
+  /** Adds a close button, which hides the failure notice until another word fails. */
+  dismissible?: boolean;
 }
 
 /** Says why words are waiting or have failed, and offers to retry the failed ones. */
-export function FillNotice({ words, inset, children }: FillNoticeProps) {
+export function FillNotice({ words, inset, dismissible }: FillNoticeProps) {
   const { t } = useTranslation();
   const waitReason = useWaitReason(words);
-  const failed = words.filter((word) => word.enrichState === "failed");
+  const failedWords = words.filter((word) => word.enrichState === "failed");
+  const isDismissed = dismissible && failedWords.every((word) => word.progress?.isDismissed);
 
   if (waitReason) {
     return <Notice inset={inset} icon="cloud" message={t(`filling.waiting.${waitReason}`)} />;
   }
-  if (failed.length === 0) {
-    return children;
+  if (failedWords.length === 0 || isDismissed) {
+    return null;
   }
-  const [silence = "unknown", ...otherReasons] = new Set(
-    failed.map((word) => word.progress?.silence)
+
+  const [reason = "unknown", ...otherReasons] = new Set(
+    failedWords.map((word) => word.progress?.silence)
   );
+  const dismissNotice = () =>
+    writeNotebook((transaction) => dismissFailures(transaction, idsOf(failedWords)));
+
   return (
     <Notice
       inset={inset}
-      message={t(`filling.failed.${otherReasons.length === 0 ? silence : "unknown"}`, {
-        count: failed.length,
+      message={t(`filling.failed.${otherReasons.length === 0 ? reason : "unknown"}`, {
+        count: failedWords.length,
       })}
       action={
         <Button
           kind="quiet"
           label={words.length === 1 ? t("common.retry") : t("filling.retryAll")}
-          onPress={() => retry(failed)}
+          onPress={() => retry(failedWords)}
         />
       }
+      dismiss={dismissible ? { label: t("filling.dismiss"), onPress: dismissNotice } : undefined}
     />
   );
 }

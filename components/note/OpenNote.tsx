@@ -68,10 +68,9 @@ export function OpenNote({ note, words, startsAdding }: NotePage & { startsAddin
   };
   const usualHeader = {
     title: note.title,
-    subtitle: joinFacts(
-      t(`languages.${note.lang}`),
-      progress ? t("filling.progress", progress) : t("counts.words", { count: words.length })
-    ),
+    subtitle: progress
+      ? t("filling.progress", progress)
+      : joinFacts(t(`languages.${note.lang}`), t("counts.words", { count: words.length })),
     actions: (
       <>
         {hasWords && (
@@ -88,6 +87,9 @@ export function OpenNote({ note, words, startsAdding }: NotePage & { startsAddin
 
   return (
     <Screen avoidsKeyboard {...(selection.ids ? selectingHeader : usualHeader)}>
+      {hasWords && !isAdding && (
+        <Tip inset names={words.length < MANY_WORDS ? ["swipe"] : ["swipe", "select"]} />
+      )}
       {hasWords ? (
         <NoteToolbar words={words} view={view} />
       ) : (
@@ -107,9 +109,7 @@ export function OpenNote({ note, words, startsAdding }: NotePage & { startsAddin
       {!selection.ids && isAdding && <QuickAdd note={note} onClose={() => setIsAdding(false)} />}
       {!selection.ids && !isAdding && hasWords && (
         <>
-          <FillNotice inset words={words}>
-            <Tip inset names={words.length < MANY_WORDS ? ["swipe"] : ["swipe", "select"]} />
-          </FillNotice>
+          <FillNotice inset words={words} dismissible={view.arrangement.filter !== "unenriched"} />
           <Tray>
             <Button
               grow

@@ -18,7 +18,7 @@ import { WordCells, type WordCellsProps } from "./WordCells";
 /** All rows of a list have this height, so neither filling in nor hiding moves any of them. */
 export function wordRowHeight(meaningLines: number): number {
   const text = TYPE.strong.lineHeight + meaningLines * TYPE.detail.lineHeight;
-  return Math.ceil(text * PixelRatio.getFontScale()) + (meaningLines > 1 ? 10 : 18);
+  return Math.ceil(text * PixelRatio.getFontScale()) + (meaningLines > 1 ? 14 : 18);
 }
 
 type WordHandler = (word: WordSummary) => unknown;

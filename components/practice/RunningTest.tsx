@@ -53,7 +53,8 @@ export function RunningTest({ test, word }: { test: TestProgress; word: Word }) 
           <Tally>{t("practice.known", { count: knewCount })}</Tally>
         </ButtonRow>
       </View>
-      <ScreenScroll key={word.id}>
+      {/* A revealed card may contain no control, so the scroll view itself must be focusable. */}
+      <ScreenScroll key={word.id} tabIndex={revealed ? 0 : undefined}>
         <Appear style={styles.card}>
           <Flashcard
             word={word}

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { ColorName } from "@/constants/colors";
 import type { IconName } from "@/constants/icons";
@@ -9,6 +9,9 @@ import { Icon } from "./Icon";
 import { useRaisedColor } from "./surface";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
+
+/** Below this window width, two `grow` buttons fit in one row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 350;
 
 type ButtonKind = "primary" | "secondary" | "quiet" | "danger";
 
@@ -42,6 +45,8 @@ export function Button({
     danger: { ground: "danger", tone: "onAccent" },
   };
   const { ground, tone } = looks[kind];
+  const { width } = useWindowDimensions();
+  const hasIconSpace = !grow || width >= MIN_WIDTH_FOR_ICONS;
 
   return (
     <Touchable
@@ -57,7 +62,7 @@ export function Button({
     >
       <View style={[styles.content, grow && styles.evenContent, iconLast && styles.reversed]}>
         {busy && <ActivityIndicator aria-hidden color={theme[tone]} />}
-        {!busy && icon && <Icon name={icon} tone={tone} size={20} />}
+        {!busy && hasIconSpace && icon && <Icon name={icon} tone={tone} size={20} />}
         <Text variant="button" tone={tone} centered style={styles.label}>
           {label}
         </Text>

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { useTip } from "@/hooks/useTip";
 import type { TipName } from "@/store/preferences";
 
-import { IconButton } from "./IconButton";
 import { Notice, type NoticeProps } from "./Notice";
 
 /** One line about a hidden gesture, shown once. */
@@ -16,9 +15,7 @@ export function Tip({ names, inset }: { names: TipName[] } & Pick<NoticeProps, "
         inset={inset}
         icon="sparkle"
         message={t(`tips.${tip}`)}
-        action={
-          <IconButton icon="close" tone="muted" label={t("tips.dismiss")} onPress={dismiss} />
-        }
+        dismiss={{ label: t("tips.dismiss"), onPress: dismiss }}
       />
     )
   );
