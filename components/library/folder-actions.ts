@@ -24,7 +24,10 @@ function rename({ id, name }: FolderSummary) {
   );
 }
 
-async function remove({ id, name, noteCount }: FolderSummary): Promise<boolean> {
+async function confirmAndDeleteFolder(
+  { id, name, noteCount }: FolderSummary,
+  beforeDelete?: () => void
+) {
   const days = LIMITS.daysInRecentlyDeleted;
   const isConfirmed = await confirm({
     title: t("library.deleteQuestion", { name }),
@@ -35,17 +38,17 @@ async function remove({ id, name, noteCount }: FolderSummary): Promise<boolean> 
     action: t("common.delete"),
     destructive: true,
   });
-  return (
-    isConfirmed &&
-    writeWithUndo(
+  if (isConfirmed) {
+    beforeDelete?.();
+    await writeWithUndo(
       t("library.deleted", { name }),
       (transaction) => deleteFolder(transaction, id),
       (transaction) => restoreFolder(transaction, id)
-    )
-  );
+    );
+  }
 }
 
-export function showFolderMenu(folder: FolderSummary, onDeleted?: () => void) {
+export function showFolderMenu(folder: FolderSummary, beforeDelete?: () => void) {
   showMenu(folder.name, [
     { icon: "edit", title: t("library.renameFolder"), onPress: () => rename(folder) },
     folder.wordCount > 0 && exportItem({ folderId: folder.id }),
@@ -53,7 +56,7 @@ export function showFolderMenu(folder: FolderSummary, onDeleted?: () => void) {
       icon: "trash",
       tone: "danger",
       title: t("library.deleteFolder"),
-      onPress: async () => (await remove(folder)) && onDeleted?.(),
+      onPress: () => confirmAndDeleteFolder(folder, beforeDelete),
     },
   ]);
 }

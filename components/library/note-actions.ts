@@ -4,6 +4,8 @@ import { t } from "i18next";
 import { readLibrary } from "@/database/library";
 import { deleteNote, moveNote, renameNote, restoreNote } from "@/database/notes";
 import type { Note } from "@/domain/records";
+import { store } from "@/store/store";
+import { preloadNotePage } from "@/store/views/notebook";
 import { workspace, writeWithUndo } from "@/store/workspace";
 
 import { choose, type Choice, type MenuItem } from "../sheets/menu";
@@ -14,14 +16,15 @@ import { askForNewNote } from "./NewNoteSheet";
 
 type ListedNote = Pick<Note, "id" | "title" | "folderId">;
 
-export function openNote(id: string) {
+export async function openNote(id: string) {
+  await store.dispatch(preloadNotePage(id));
   router.navigate(`/note/${id}`);
 }
 
 export async function createAndOpenNote(folderId: string | null = null) {
   const note = await askForNewNote({ folderId });
   if (note) {
-    openNote(note.id);
+    await openNote(note.id);
   }
 }
 
@@ -77,7 +80,7 @@ function remove({ id, title }: ListedNote) {
 export function noteMenuItems(
   note: ListedNote,
   wordCount: number,
-  onDeleted?: () => void
+  beforeDelete?: () => void
 ): (MenuItem | false)[] {
   return [
     { icon: "edit", title: t("library.renameNote"), onPress: () => rename(note) },
@@ -87,7 +90,10 @@ export function noteMenuItems(
       icon: "trash",
       tone: "danger",
       title: t("library.deleteNote"),
-      onPress: async () => (await remove(note)) && onDeleted?.(),
+      onPress: () => {
+        beforeDelete?.();
+        return remove(note);
+      },
     },
   ];
 }

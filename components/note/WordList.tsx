@@ -51,11 +51,12 @@ export function WordList({ note, words, arrangement, hide, selection }: WordList
 
   const hiddenIn = (word: WordSummary) => (`${hide} ${word.id}` === peekedId ? "off" : hide);
 
-  function press(word: WordSummary) {
+  function handleRowPress(word: WordSummary) {
     if (selection.ids) {
       selection.toggle(word.id);
     } else if (hiddenIn(word) === "off") {
-      openWord(word.id, words);
+      // A closure over `words` would change this handler, and re-render every row, on each write.
+      openWord(word.id, list.current?.getState().data ?? []);
     } else {
       peek(`${hide} ${word.id}`);
     }
@@ -79,7 +80,7 @@ export function WordList({ note, words, arrangement, hide, selection }: WordList
           meaningLanguage={nativeLang}
           meaningLines={meaningLines}
           selected={selection.ids?.has(word.id)}
-          onPress={press}
+          onPress={handleRowPress}
           onLongPress={select}
           onHighlight={toggleHighlight}
           onDelete={deleteOne}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { PixelRatio, StyleSheet, View } from "react-native";
 
@@ -33,7 +34,8 @@ export interface WordRowProps extends WordCellsProps {
   onRetry?: WordHandler;
 }
 
-export function WordRow({
+/** Memoised, because the list calls `renderItem` for every mounted row after each write. */
+export const WordRow = memo(function WordRow({
   selected,
   onPress,
   onLongPress,
@@ -94,7 +96,7 @@ export function WordRow({
       )}
     </SwipeRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingRight: SPACE.tiny },

@@ -18,7 +18,7 @@ import { confirm } from "../sheets/confirm";
 import { restoreToNote } from "./placing";
 
 /** `list` is what Previous and Next walk through; an empty one stands for the word's whole note. */
-export function openWord(id: string, list: WordSummary[]) {
+export function openWord(id: string, list: readonly WordSummary[]) {
   store.dispatch(browsingChanged({ wordIds: idsOf(list) }));
   router.navigate(`/word/${id}`);
 }

@@ -20,6 +20,12 @@ export function OpenWord({ word, note }: { word: TrackedWord; note: Note }) {
   const { t } = useTranslation();
   const place = useNeighbours(word);
 
+  function deleteWord() {
+    // Navigating first keeps the "missing word" state out of the back animation.
+    goBack();
+    return removeWords([word]);
+  }
+
   function showWordMenu() {
     showMenu(word.term, [
       { icon: "move", title: t("placing.moveTo"), onPress: () => moveToAnotherNote(note, [word]) },
@@ -28,7 +34,7 @@ export function OpenWord({ word, note }: { word: TrackedWord; note: Note }) {
         icon: "trash",
         tone: "danger",
         title: t("word.delete"),
-        onPress: async () => (await removeWords([word])) && goBack(),
+        onPress: deleteWord,
       },
     ]);
   }

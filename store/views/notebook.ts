@@ -5,18 +5,16 @@ import { readNotePage, readNotesWith, readWordIds, readWordPage } from "@/databa
 
 import { notebookView, views } from "./base";
 
-export const {
-  useLibraryQuery,
-  useNotePageQuery,
-  useNotesWithWordQuery,
-  useRecentlyDeletedQuery,
-  useWordIdsQuery,
-  useWordPageQuery,
-  useWordSearchQuery,
-} = views.injectEndpoints({
+/** Long enough for a preloaded view to stay cached until its screen subscribes. */
+const PRELOAD_CACHE_SECONDS = 1;
+
+const notebookViews = views.injectEndpoints({
   endpoints: (build) => ({
     library: build.query(notebookView<Library>(readLibrary, () => ["library", "counts"])),
-    notePage: build.query(notebookView(readNotePage, (id) => ["library", `note:${id}`])),
+    notePage: build.query({
+      ...notebookView(readNotePage, (id) => ["library", `note:${id}`]),
+      keepUnusedDataFor: PRELOAD_CACHE_SECONDS,
+    }),
     notesWithWord: build.query(notebookView(readNotesWith, () => ["library", "words"])),
     recentlyDeleted: build.query(
       notebookView<DeletedItem[]>(readRecentlyDeleted, () => ["library", "words"])
@@ -26,3 +24,18 @@ export const {
     wordSearch: build.query(notebookView(findWords, () => ["library", "words"])),
   }),
 });
+
+export const {
+  useLibraryQuery,
+  useNotePageQuery,
+  useNotesWithWordQuery,
+  useRecentlyDeletedQuery,
+  useWordIdsQuery,
+  useWordPageQuery,
+  useWordSearchQuery,
+} = notebookViews;
+
+/** Returns a thunk that caches the view of `noteId`, so that its screen mounts with data. */
+export function preloadNotePage(noteId: string) {
+  return notebookViews.endpoints.notePage.initiate(noteId, { subscribe: false });
+}
