@@ -14,15 +14,16 @@ const PERSON_FIELD = 18;
 /** The weight of a sense that is offered only when there is no other. */
 const POOR_FIT = 0.01;
 
-function isUsedIn(example: string, lemma: string, wordClass: WordClass): boolean {
+/** Whether `example` has enough words and contains `lemma` or an inflection of it. */
+function isUsableExample(example: string, lemma: string, wordClass: WordClass): boolean {
   const words = example.toLowerCase().match(/[\w'-]+/g) ?? [];
-  const length = lemma.split(" ").length;
+  const lemmaWordCount = lemma.split(" ").length;
+  const forms = words
+    .map((_, index) => words.slice(index, index + lemmaWordCount).join(" "))
+    .filter((form) => form[0] === lemma[0]);
   return (
     words.length >= FEWEST_EXAMPLE_WORDS &&
-    words
-      .map((_, start) => words.slice(start, start + length).join(" "))
-      .filter((form) => form[0] === lemma[0])
-      .some((form) => form === lemma || baseForms(form, wordClass).includes(lemma))
+    (forms.includes(lemma) || forms.some((form) => baseForms(form, wordClass).includes(lemma)))
   );
 }
 
@@ -104,7 +105,9 @@ export function definitions(term: string): Usage[] {
       partOfSpeech: isName && spelling !== lemma ? "proper noun" : wordClass,
       baseForm: lemma === term.toLowerCase() ? null : spelling,
       meanings: { en: definition },
-      examples: examples.filter((text) => isUsedIn(text, lemma, wordClass)).slice(0, MOST_EXAMPLES),
+      examples: examples
+        .filter((text) => isUsableExample(text, lemma, wordClass))
+        .slice(0, MOST_EXAMPLES),
     }));
 }
 

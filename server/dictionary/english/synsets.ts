@@ -43,14 +43,18 @@ function withoutNotes(definition: string): string {
   return withoutAsides(text, () => firstClause.length > DEFINITION_ROOM) || text;
 }
 
+/** Offset, file number, word class and word count. Two cells for each word follow, then pointers. */
+const HEADER_CELL_COUNT = 4;
+
 export function readSynset(sense: WordNetSense): Synset {
   const [head = "", rawGloss = ""] = readLine(sense).split(" | ");
-  const [, , , wordCount = "", ...cells] = head.split(" ");
+  const wordCount = parseInt(head.split(" ", HEADER_CELL_COUNT).at(-1) ?? "", 16);
   const gloss = rawGloss.replace(/`([^`']*)'/g, "‘$1’").replaceAll("`", "‘");
   const [definition = ""] = gloss.split(/[;:,]\s*(?:e\.g\.,? )?"/);
   return {
-    words: cells
-      .slice(0, 2 * parseInt(wordCount, 16))
+    words: head
+      .split(" ", HEADER_CELL_COUNT + 2 * wordCount)
+      .slice(HEADER_CELL_COUNT)
       .filter((_, index) => index % 2 === 0)
       .map((word) => word.replace(/\(\w+\)$/, "").replaceAll("_", " ")),
     isName: head.includes(" @i "),
