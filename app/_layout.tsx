@@ -1,4 +1,4 @@
-import { loadAsync, useFonts } from "expo-font";
+import { useFonts } from "expo-font";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
 
@@ -11,8 +11,6 @@ import { store } from "@/store/store";
 export { CrashScreen as ErrorBoundary } from "@/components/navigation/CrashScreen";
 
 void preventAutoHideAsync();
-// Starts before the first render, which `useFonts` would wait for. That hook handles a failure.
-loadAsync(FONT_FILES).catch(console.error);
 const starting = startApp(store.dispatch);
 
 export default function RootLayout() {
