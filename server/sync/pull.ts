@@ -4,7 +4,7 @@ import type { PullAnswer } from "@/domain/sync/wire";
 import type { Database } from "@/server/database/database";
 import { createTree } from "./tree";
 
-export const RECORDS_PER_PAGE = 500;
+const RECORDS_PER_PAGE = 1_000;
 
 export async function readPage(
   database: Database,

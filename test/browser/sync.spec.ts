@@ -137,10 +137,10 @@ test("when the session has ended, changes wait for the next sign-in", async ({ p
 
 test("a long first pull shows how far it has come", async ({ server, openDevice }) => {
   const account = await server.signIn();
-  await uploadAccount(account, sampleAccount(700));
+  await uploadAccount(account, sampleAccount(1_200));
   const page = await openDevice({ serviceWorkers: "block" });
   await page.route(/\/sync\/pull\?since=/, async (route) => {
-    await expect(syncLine(page, "Syncing 500 of 703")).toBeVisible();
+    await expect(syncLine(page, "Syncing 1,000 of 1,205")).toBeVisible();
     await route.continue();
   });
   await signIn(page, server, account.user.email);

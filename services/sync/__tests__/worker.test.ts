@@ -125,7 +125,7 @@ test("settings changed on two devices meet, and one changed in flight is kept", 
 
 test("a long first pull shows its progress, and resumes where it broke off", async () => {
   const account = await server.signIn();
-  await uploadAccount(account, sampleAccount(1_600));
+  await uploadAccount(account, sampleAccount(3_200));
   const device = await createDevice(server.url, account);
   const broken = await device.sync((send) =>
     device.calls.length > 2 ? Promise.reject(new RequestError("timeout")) : send()
@@ -135,11 +135,11 @@ test("a long first pull shows its progress, and resumes where it broke off", asy
   await device.restart();
   expect(await device.sync()).toMatchObject({ state: "synced", hasPulled: true });
   expect(device.statuses.flatMap(({ progress }) => progress ?? [])).toEqual([
-    { done: 500, total: 1_607 },
-    { done: 1_000, total: 1_607 },
-    { done: 500, total: 607 },
+    { done: 1_000, total: 3_213 },
+    { done: 2_000, total: 3_213 },
+    { done: 1_000, total: 1_213 },
   ]);
-  expect((await device.records()).words).toHaveLength(1_600);
+  expect((await device.records()).words).toHaveLength(3_200);
 });
 
 test("an empty account counts as pulled, also after a restart offline", async () => {
