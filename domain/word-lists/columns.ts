@@ -4,7 +4,15 @@ import { LIMITS } from "../limits";
 import { isPartOfSpeech } from "../parts-of-speech";
 import { languageNamed, roleNamed, type ColumnRole } from "./column-names";
 import { splitFurigana } from "./furigana";
-import { HAS_HAN_OR_KANA, HAS_IPA, isShapedLikePinyin, ONLY_KANA, SURELY_PINYIN } from "./scripts";
+import {
+  HAS_HAN_OR_KANA,
+  HAS_IPA,
+  isShapedLikePinyin,
+  ONLY_KANA,
+  ONLY_LATIN,
+  ONLY_STUDY_SCRIPTS,
+  SURELY_PINYIN,
+} from "./scripts";
 import { hasText, mostOf, sampleOf, type Table } from "./table";
 
 export interface Column {
@@ -61,14 +69,23 @@ function kanjiBesideKana(columns: Column[]): Column | undefined {
     : undefined;
 }
 
+function getTermPattern(lang: StudyLanguage | undefined): RegExp {
+  if (lang === undefined) {
+    return ONLY_STUDY_SCRIPTS;
+  }
+  return usesLatinScript(lang) ? ONLY_LATIN : HAS_HAN_OR_KANA;
+}
+
 /** The column headed by the language being learnt, or written in its script, or else the first. */
-function likelyTerms(columns: Column[], { lang, nativeLang }: LanguageHints): Column | undefined {
+function findTermColumn(
+  columns: Column[],
+  { lang, nativeLang }: LanguageHints
+): Column | undefined {
   const learnt = lang ? [lang] : STUDY_LANGUAGES.filter((language) => language !== nativeLang);
-  const script = lang && (usesLatinScript(lang) ? /^[^\u2e80-\ud7ff]+$/ : HAS_HAN_OR_KANA);
   return (
     columns.find(({ label }) => learnt.some((language) => language === languageNamed(label))) ??
     kanjiBesideKana(columns) ??
-    columns.slice(0, 2).find((column) => script && mostMatch(column, script)) ??
+    columns.slice(0, 2).find((column) => mostMatch(column, getTermPattern(lang))) ??
     columns[0]
   );
 }
@@ -118,7 +135,7 @@ export function guessColumns(table: Table, hints: LanguageHints): Column[] {
   }
 
   const worded = () => open().filter((column) => !mostMatch(column, NUMBERING));
-  assign(likelyTerms(worded(), hints) ?? open()[0] ?? columns[0], "term");
+  assign(findTermColumn(worded(), hints) ?? open()[0] ?? columns[0], "term");
   const [terms] = holding("term");
   const unnamed = () => worded().filter(({ label }) => label === "");
   if (terms) {

@@ -246,6 +246,13 @@ describe("rows that cannot be used", () => {
   });
 });
 
+it.each(["사과", "яблоко", "تفاحة"])(
+  "does not take a first column of %s for the terms",
+  (meaning) => {
+    expect(readList(`${meaning}\tapple`).words).toEqual([{ term: "apple", meaning }]);
+  }
+);
+
 describe("limits", () => {
   const refusal = (code: string) => expect.objectContaining({ code });
 
