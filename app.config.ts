@@ -1,10 +1,12 @@
 import type { ExpoConfig } from "expo/config";
 
+import permissions from "./locales/en/permissions.json";
+
 const LIGHT_PAGE = "#ECE7DA";
 const DARK_PAGE = "#191A16";
 
-const cameraPermission = "Gleanleaf uses the camera to photograph pages and pick out their words.";
-const photosPermission = "Gleanleaf opens the photo that you choose to pick out its words.";
+const cameraPermission = permissions.ios.NSCameraUsageDescription;
+const photosPermission = permissions.ios.NSPhotoLibraryUsageDescription;
 
 const config: ExpoConfig = {
   name: "Gleanleaf",
@@ -25,6 +27,13 @@ const config: ExpoConfig = {
     // A backup would carry the session token to another device. The notebook itself syncs.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: LIGHT_PAGE },
+  },
+  locales: {
+    en: "./locales/en/permissions.json",
+    es: "./locales/es/permissions.json",
+    "zh-Hans": "./locales/zh/permissions.json",
+    ja: "./locales/ja/permissions.json",
+    ko: "./locales/ko/permissions.json",
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
   experiments: { reactCompiler: true },
