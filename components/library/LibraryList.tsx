@@ -82,7 +82,8 @@ export function LibraryList({
       style={styles.list}
       contentContainerStyle={[
         styles.column,
-        { paddingHorizontal: SPACE.large, paddingBottom: SPACE.large + bottomInset },
+        styles.content,
+        { paddingBottom: SPACE.large + bottomInset },
       ]}
     />
   );
@@ -90,7 +91,8 @@ export function LibraryList({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  // The list's web containers default to `display: block`.
+  // On the web these style plain elements: `display` is block, and `paddingHorizontal` is ignored.
   column: { display: "flex", flexDirection: "column", flexGrow: 1 },
+  content: { paddingLeft: SPACE.large, paddingRight: SPACE.large },
   sectionTitle: { paddingTop: 20, paddingBottom: SPACE.small, paddingLeft: SPACE.tiny },
 });

@@ -40,16 +40,25 @@ function SampleWord({ word }: { word: NewWord }) {
 }
 
 /** The list's first rows as the words that they would become. */
-export function FirstWords({ preview: { entries, destination } }: { preview: ListPreview }) {
+export function FirstWords({
+  preview: { entries, destination, duplicates },
+}: {
+  preview: ListPreview;
+}) {
   const { t } = useTranslation();
-  const first = entries.filter((entry) => entry.word).slice(0, WORDS_SHOWN);
-  if (first.length === 0) {
+  const repeatedLines = new Set(
+    duplicates.filter(({ reason }) => reason.code === "repeated").map(({ line }) => line)
+  );
+  const firstEntries = entries
+    .filter((entry) => entry.word && !repeatedLines.has(entry.line))
+    .slice(0, WORDS_SHOWN);
+  if (firstEntries.length === 0) {
     return null;
   }
   return (
     <Section title={t("wordLists.preview.firstWords")}>
       <RowGroup role="group" aria-label={t("wordLists.preview.firstWords")}>
-        {first.map((entry) => {
+        {firstEntries.map((entry) => {
           const word = wordOf(entry, destination);
           return word && <SampleWord key={entry.line} word={word} />;
         })}

@@ -7,6 +7,7 @@ import {
   openRow,
   press,
   row,
+  setView,
   shownTerms,
   startInNote,
   status,
@@ -109,6 +110,33 @@ test("acceptance 12: in an AI outage words end as failed with Retry, and the app
   await press(page, "Retry all");
   await expect(button(page, "Retry")).toHaveCount(0);
   await expect(page.getByRole("img", { name: "Filling in" })).toHaveCount(0);
+});
+
+test.describe("a dismissed failure notice", () => {
+  test.beforeEach(async ({ page, server }) => {
+    await startInNote(page, server, { words: ["leaf", pending("qwrtz")] });
+    await press(page, "Dismiss notice");
+    await expect(status(page, "No meaning found")).toBeHidden();
+  });
+
+  test("stays hidden after a restart", async ({ page }) => {
+    await page.reload();
+    await expect(row(page, "qwrtz")).toBeVisible();
+    await expect(button(page, "Retry all")).toBeHidden();
+  });
+
+  test("reappears when another word fails", async ({ page }) => {
+    await press(page, "Add words");
+    await openRow(page, "Add a word");
+    await typeWords(page, "zxcvb");
+    await press(page, "Done");
+    await expect(status(page, "No meaning found for 2 words")).toBeVisible();
+  });
+
+  test("is still shown under the Not filled in filter", async ({ page }) => {
+    await setView(page, "Filter", "Not filled in");
+    await expect(status(page, "No meaning found for 1 word")).toBeVisible();
+  });
 });
 
 test.describe("without an AI", () => {

@@ -1,4 +1,4 @@
-import { expectNoAxeViolations, signIn } from "@/test/helpers/app";
+import { expectNoAxeViolations, focusWithTab, signIn } from "@/test/helpers/app";
 import { expect, test } from "@/test/helpers/browser";
 import { goOffline } from "@/test/helpers/browser-device";
 import { numberedTerms } from "@/test/helpers/notebook";
@@ -118,6 +118,16 @@ test("search filters titles and finds words in every note", async ({ page, serve
   await search.fill("nihao");
   await openRow(page, "你好");
   await expect(button(page, "Reading: nǐ hǎo")).toBeVisible();
+});
+
+test("the Tab key reaches a note far below the rendered rows", async ({ page, server }) => {
+  const notes = numberedTerms(40, "Unit").map((title) => ({ title }));
+  await signInWithNotes(page, server, notes);
+  await row(page, "Unit 1").focus();
+  await expect(row(page, "Unit 40")).toHaveCount(0);
+
+  await focusWithTab(page, row(page, "Unit 40"));
+  await expect(row(page, "Unit 40")).toBeInViewport();
 });
 
 test("the 101st note is refused, and its title stays in the field", async ({ page, server }) => {

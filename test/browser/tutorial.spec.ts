@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
 import { RESOURCES } from "@/locales";
-import { signIn } from "@/test/helpers/app";
+import { focusWithTab, signIn } from "@/test/helpers/app";
 import { expect, test } from "@/test/helpers/browser";
 import { goOffline } from "@/test/helpers/browser-device";
 import {
@@ -51,13 +51,6 @@ async function editMeaning(page: Page, term: string, meaning: string) {
   await openRow(page, term);
   await textbox(page, "Meaning").fill(meaning);
   await press(page, "Done");
-}
-
-async function focusWithTab(page: Page, target: Locator) {
-  await expect(async () => {
-    await page.keyboard.press("Tab");
-    expect(await target.evaluate((element) => element === document.activeElement)).toBe(true);
-  }).toPass({ intervals: [0], timeout: 30_000 });
 }
 
 const expectSignIn = (page: Page) => expect(textbox(page, "E-mail address")).toBeVisible();

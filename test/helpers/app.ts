@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect as baseExpect, type Page } from "@playwright/test";
+import { expect as baseExpect, type Locator, type Page } from "@playwright/test";
 
 import { firstSupported, INTERFACE_LANGUAGES } from "@/domain/languages";
 import { RESOURCES } from "@/locales";
@@ -51,6 +51,14 @@ export async function signIn(page: Page, server: TestServer, email = newEmail())
 
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole("tab", { name }).click();
+}
+
+/** Presses Tab until `target` has focus. `target` need not be rendered at first. */
+export async function focusWithTab(page: Page, target: Locator): Promise<void> {
+  await expect(async () => {
+    await page.keyboard.press("Tab");
+    expect(await target.and(page.locator(":focus")).count()).toBe(1);
+  }).toPass({ intervals: [100], timeout: 60_000 });
 }
 
 /** Text that is still fading in would count as too faint. */
