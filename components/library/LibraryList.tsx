@@ -50,6 +50,11 @@ export function LibraryList({
   const listRef = useRef<SectionListRef>(null);
   const [startSync, isSyncing] = useTask(wakeWorkers);
   const sections = SECTION_KEYS.map((key): LibrarySection => ({ key, data: items[key] ?? [] }));
+  const nativeProps = {
+    keyboardDismissMode: "on-drag",
+    refreshing: isSyncing,
+    onRefresh: () => void startSync(),
+  } as const;
 
   useEffect(() => {
     void listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -76,9 +81,7 @@ export function LibraryList({
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={Platform.select({ native: "on-drag" })}
-      refreshing={isSyncing}
-      onRefresh={() => void startSync()}
+      {...(Platform.OS !== "web" && nativeProps)}
       style={styles.list}
       contentContainerStyle={[
         styles.column,
