@@ -10,6 +10,7 @@ import { useTask } from "@/hooks/useTask";
 import { wakeWorkers } from "@/store/workspace";
 
 import { CardSegment } from "../ui/CardSegment";
+import { KEYBOARD_TAP_PROPS } from "../ui/list-props";
 import { Label } from "../ui/Section";
 import { LibraryRow, type LibraryItem } from "./LibraryRow";
 
@@ -80,7 +81,7 @@ export function LibraryList({
       recycleItems
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       stickySectionHeadersEnabled={false}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_TAP_PROPS}
       {...(Platform.OS !== "web" && nativeProps)}
       style={styles.list}
       contentContainerStyle={[

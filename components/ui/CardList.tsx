@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "@/constants/layout";
 
 import { CardSegment } from "./CardSegment";
+import { KEYBOARD_TAP_PROPS } from "./list-props";
 
 type ListOptions<Item> = Pick<LegendListProps<Item>, "estimatedItemSize" | "getFixedItemSize">;
 
@@ -36,7 +37,7 @@ export function CardList<Item extends { id: string }>({
         renderItem={renderItem}
         keyExtractor={(item) => item.id}
         recycleItems
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_TAP_PROPS}
         style={styles.scroller}
         {...options}
       />
