@@ -15,7 +15,8 @@ import { Label } from "../ui/Section";
 import { LibraryRow, type LibraryItem } from "./LibraryRow";
 
 const SECTION_KEYS = ["folders", "notes", "words"] as const;
-const ESTIMATED_ROW_HEIGHT = 69;
+/** Between the heights of a section title and a row. */
+const ESTIMATED_ITEM_HEIGHT = 56;
 
 interface LibraryItems {
   folders?: FolderSummary[];
@@ -79,7 +80,7 @@ export function LibraryList({
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.column}
       recycleItems
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
       stickySectionHeadersEnabled={false}
       {...KEYBOARD_TAP_PROPS}
       {...(Platform.OS !== "web" && nativeProps)}

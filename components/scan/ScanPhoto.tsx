@@ -27,6 +27,7 @@ export function ScanPhoto({ scanId }: { scanId: string }) {
           <Image
             accessibilityLabel={t("scan.photo")}
             source={uri}
+            contentPosition="top"
             // A cached copy would outlive the scan.
             cachePolicy="none"
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}

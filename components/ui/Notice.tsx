@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   inset: { marginTop: SPACE.small, marginHorizontal: SPACE.large },
   content: {
     flexGrow: 1,
-    flexBasis: "60%",
+    flexBasis: "56%",
     minHeight: TOUCH_TARGET,
     flexDirection: "row",
     alignItems: "center",
