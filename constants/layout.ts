@@ -8,3 +8,6 @@ export const COLUMN_WIDTH = 500;
 export const FLOATING_SHADOW = "0 4px 16px rgba(0, 0, 0, 0.18)";
 
 export const FADE_DURATION = 180;
+
+/** A picker with at least this many rows gets a search field. */
+export const MIN_ROWS_FOR_SEARCH = 9;

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MIN_ROWS_FOR_SEARCH } from "@/constants/layout";
 import type { NoteDraft } from "@/database/notes";
 import type { Note } from "@/domain/records";
 import { titleMatches } from "@/domain/search";
@@ -16,8 +17,6 @@ import { describe, joinFacts } from "./summaries";
 
 export type PickedNote = Pick<Note, "id" | "title" | "lang">;
 
-const FEW_NOTES = 8;
-
 interface NotePickerProps {
   title: string;
   exceptId?: string;
@@ -31,7 +30,7 @@ function NotePicker({ title, exceptId, onClose }: NotePickerProps) {
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {notes.length > FEW_NOTES && (
+      {notes.length >= MIN_ROWS_FOR_SEARCH && (
         <SearchField label={t("library.searchNotes")} value={query} onChangeText={setQuery} />
       )}
       <RowGroup>

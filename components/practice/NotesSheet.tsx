@@ -1,6 +1,7 @@
 import { useDeferredValue, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MIN_ROWS_FOR_SEARCH } from "@/constants/layout";
 import type { TestNote } from "@/database/test-stock";
 import { titleMatches } from "@/domain/search";
 
@@ -11,7 +12,6 @@ import { Row } from "../ui/Row";
 import { RowGroup } from "../ui/RowGroup";
 import { SearchField } from "../ui/SearchField";
 
-const FEW_NOTES = 8;
 const ROWS_IN_VIEW = 12;
 
 interface NoteChoiceProps {
@@ -63,7 +63,7 @@ export function NotesSheet({ notes, initialIds, onChange, onClose }: NotesSheetP
       action={<Button kind="quiet" label={t("common.done")} onPress={onClose} />}
       onClose={onClose}
     >
-      {notes.length > FEW_NOTES && (
+      {notes.length >= MIN_ROWS_FOR_SEARCH && (
         <SearchField label={t("library.searchNotes")} value={query} onChangeText={setQuery} />
       )}
       <RowGroup role="group" aria-label={t("library.notes")}>

@@ -22,7 +22,7 @@ const pending = (term: string, more = {}) => ({ term, enrichState: "pending" as 
 test.describe("with an AI that knows every word", () => {
   test.use({ serverOptions: { models: [createPlaceholderAi()] } });
 
-  test("acceptance 5: Refill keeps an edited meaning and fills the empty fields", async ({
+  test("acceptance check 5: Refill keeps an edited meaning and fills the empty fields", async ({
     page,
     server,
   }) => {
@@ -90,7 +90,7 @@ test.describe("with an AI that knows every word", () => {
   });
 });
 
-test("acceptance 12: in an AI outage words end as failed with Retry, and the app stays usable", async ({
+test("acceptance check 12: in an AI outage words end as failed with Retry, and the app stays usable", async ({
   page,
   server,
 }) => {

@@ -13,7 +13,7 @@ import {
   textbox,
 } from "@/test/helpers/notebook-screens";
 
-test("acceptance 2: create and file a note", async ({ page, server }) => {
+test("acceptance check 2: create and file a note", async ({ page, server }) => {
   await signIn(page, server);
   await press(page, "New folder");
   await textbox(page, "Folder name").fill("Verbs");

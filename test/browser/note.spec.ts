@@ -30,7 +30,7 @@ async function select(page: Page, ...terms: string[]) {
   }
 }
 
-test("acceptance 6: hide meanings, and tap one to see it", async ({ page, server }) => {
+test("acceptance check 6: hide meanings, and tap one to see it", async ({ page, server }) => {
   const words = numberedTerms(10).map((term, index) => ({
     term,
     meaning: `secret ${"x".repeat(index * 4)}`,

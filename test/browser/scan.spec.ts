@@ -50,7 +50,10 @@ async function keptPhotos(page: Page): Promise<Buffer[]> {
   return photos.map((bytes) => Buffer.from(bytes));
 }
 
-test("3. Scan a page: with the camera", async ({ server, openDevice }, testInfo) => {
+test("acceptance check 3: Scan a page: with the camera", async ({
+  server,
+  openDevice,
+}, testInfo) => {
   const video = testInfo.outputPath("page.mjpeg");
   copyFileSync(samplePagePath("en"), video);
   const page = await openDevice({
@@ -91,7 +94,10 @@ test("3. Scan a page: with the camera", async ({ server, openDevice }, testInfo)
   expect(await keptPhotos(page)).toEqual([]);
 });
 
-test("3. Scan a page: from the gallery, into a new note", async ({ page, server }) => {
+test("acceptance check 3: Scan a page: from the gallery, into a new note", async ({
+  page,
+  server,
+}) => {
   await signIn(page, server);
   await press(page, "Scan a page");
   await expect(button(page, "Auto Language")).toBeVisible();
@@ -117,7 +123,7 @@ test("3. Scan a page: from the gallery, into a new note", async ({ page, server 
   await expect(heading(page, "Scans")).toBeHidden();
 });
 
-test("4. Duplicate", async ({ page, server }) => {
+test("acceptance check 4: Duplicate", async ({ page, server }) => {
   await signInWithNotes(page, server, [{ title: "Chapter 1", folder: "Verbs" }]);
   await press(page, "Scan");
   await pickFile(page, samplePage("en"));
@@ -136,7 +142,7 @@ test("4. Duplicate", async ({ page, server }) => {
   await expect(button(page, /^Verbs .* 16 words/)).toBeVisible();
 });
 
-test("8. Offline: a scan waits, also over a restart, and is read on reconnecting", async ({
+test("acceptance check 8: Offline: a scan waits, also over a restart, and is read on reconnecting", async ({
   page,
   server,
 }) => {
@@ -167,7 +173,7 @@ test("8. Offline: a scan waits, also over a restart, and is read on reconnecting
   await expect(button(page, /^abuela .*grandmother/)).toBeVisible();
 });
 
-test("9. Camera denied", async ({ server, openDevice }) => {
+test("acceptance check 9: Camera denied", async ({ server, openDevice }) => {
   const page = await openDevice({ args: [FAKE_CAMERA, "--deny-permission-prompts"] });
   await signIn(page, server);
   await press(page, "Scan a page");

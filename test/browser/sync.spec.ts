@@ -37,7 +37,7 @@ async function meaningsOnServer(account: TestAccount) {
   return body.words.map(({ meaning }) => meaning);
 }
 
-test("acceptance 11: a word added on one device is on the other after a refresh", async ({
+test("acceptance check 11: a word added on one device is on the other after a refresh", async ({
   page,
   server,
   openDevice,

@@ -11,7 +11,7 @@ import {
   textbox,
 } from "@/test/helpers/notebook-screens";
 
-test("acceptance 10: WordReference opens on the term, and typing is kept", async ({
+test("acceptance check 10: WordReference opens on the term, and typing is kept", async ({
   page,
   server,
   context,

@@ -10,7 +10,7 @@ import { newEmail, type TestServer } from "./server";
 const expect = baseExpect.configure({ timeout: 20_000 });
 
 /** The app's texts in the language that the page shows. */
-export async function wordingOf(page: Page) {
+async function getTranslations(page: Page) {
   await expect(page.getByRole("heading").first()).toBeVisible();
   const tag = await page.evaluate(() => document.documentElement.lang);
   return RESOURCES[firstSupported([tag], INTERFACE_LANGUAGES)].translation;
@@ -19,7 +19,7 @@ export async function wordingOf(page: Page) {
 /** Opens the app on the Sign-in screen, past the tutorial if that shows. */
 export async function openSignIn(page: Page): Promise<void> {
   await page.goto("/");
-  const wording = await wordingOf(page);
+  const wording = await getTranslations(page);
   const skip = page.getByRole("button", { name: wording.tutorial.skip, exact: true });
   const address = page.getByRole("textbox", { name: wording.signIn.email });
   await expect(skip.or(address)).toBeVisible();
@@ -31,7 +31,7 @@ export async function openSignIn(page: Page): Promise<void> {
 
 /** Asks for a code on the Sign-in screen, and gives the field to type it in. */
 export async function askForCode(page: Page, email: string) {
-  const wording = (await wordingOf(page)).signIn;
+  const wording = (await getTranslations(page)).signIn;
   const field = page.getByRole("textbox", { name: wording.code });
   await page.getByRole("textbox", { name: wording.email }).fill(email);
   await page.getByRole("button", { name: wording.getCode }).click();
@@ -42,7 +42,7 @@ export async function askForCode(page: Page, email: string) {
 /** Signs in as a learner does, with the code from the real mail, and ends in the Library. */
 export async function signIn(page: Page, server: TestServer, email = newEmail()): Promise<string> {
   await openSignIn(page);
-  const { tabs } = await wordingOf(page);
+  const { tabs } = await getTranslations(page);
   const field = await askForCode(page, email);
   await field.fill(server.mailbox.codeFor(email) ?? "");
   await expect(page.getByRole("heading", { name: tabs.library, exact: true })).toBeVisible();
@@ -62,7 +62,7 @@ export async function focusWithTab(page: Page, target: Locator): Promise<void> {
 }
 
 /** Text that is still fading in would count as too faint. */
-export async function waitForFades(page: Page): Promise<void> {
+async function waitForFades(page: Page): Promise<void> {
   await page.waitForFunction(() =>
     [...document.querySelectorAll<HTMLElement>('[style*="opacity"]')].every(
       (element) => Number.isInteger(Number(element.style.opacity)) || !element.innerText
