@@ -1,6 +1,6 @@
 import { isWaiting } from "@/domain/enrichment";
 import type { Folder, Note, TableName, Word } from "@/domain/records";
-import { searchKey } from "@/domain/search";
+import { buildSearchKey } from "@/domain/search";
 import { identityKey } from "@/domain/word-identity";
 
 import { LIST, type Transaction } from "./sql";
@@ -90,7 +90,7 @@ export async function saveWords(
   const rows = words.map((word) => ({
     ...word,
     identityKey: identityKey(word),
-    searchKey: searchKey(word),
+    searchKey: buildSearchKey(word),
   }));
   await upsert(transaction, "words", rows, origin);
   if (words.some(isWaiting)) {

@@ -31,7 +31,7 @@ export function filterWords<Item extends WordSummary>(words: Item[], filter: Wor
 }
 
 /** Japanese is ordered by its kana and Chinese by its pinyin, as their dictionaries are. */
-function sortText({ term, reading, lang }: WordSummary): string {
+function getSortKey({ term, reading, lang }: WordSummary): string {
   return usesLatinScript(lang) ? term : toHiragana(reading ?? term);
 }
 
@@ -41,7 +41,7 @@ function sortAlphabetically<Item extends WordSummary>(
 ): Item[] {
   const collator = new Intl.Collator(language, { ignorePunctuation: true });
   return words
-    .map((word) => ({ word, text: sortText(word) }))
+    .map((word) => ({ word, text: getSortKey(word) }))
     .sort((first, second) => collator.compare(first.text, second.text))
     .map(({ word }) => word);
 }

@@ -30,7 +30,7 @@ function foldTightly(text: string): string {
 }
 
 /** What a word is found by. It starts with the term, so that terms can be searched by prefix. */
-export function searchKey(word: SearchableWord): string {
+export function buildSearchKey(word: SearchableWord): string {
   const parts = [foldTightly(word.term), foldTightly(word.reading ?? ""), fold(word.meaning ?? "")];
   return parts.join("\n");
 }
@@ -46,7 +46,7 @@ export function searchWords<Item extends SearchableWord>(words: Item[], query: s
     return words;
   }
   return words.filter((word) => {
-    const key = searchKey(word);
+    const key = buildSearchKey(word);
     return key.includes(tight) || key.includes(loose);
   });
 }

@@ -8,7 +8,7 @@ import { writeNotebook } from "@/store/workspace";
 
 import { Button } from "../ui/Button";
 import { Notice, type NoticeProps } from "../ui/Notice";
-import { retry } from "./word-actions";
+import { retryEnrichment } from "./word-actions";
 
 interface FillNoticeProps extends Pick<NoticeProps, "inset"> {
   words: WordSummary[];
@@ -46,7 +46,7 @@ export function FillNotice({ words, inset, dismissible }: FillNoticeProps) {
         <Button
           kind="quiet"
           label={words.length === 1 ? t("common.retry") : t("filling.retryAll")}
-          onPress={() => retry(failedWords)}
+          onPress={() => retryEnrichment(failedWords)}
         />
       }
       dismiss={dismissible ? { label: t("filling.dismiss"), onPress: dismissNotice } : undefined}

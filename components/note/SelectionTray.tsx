@@ -9,7 +9,7 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { Tray } from "../ui/Tray";
 import { copyToAnotherNote, moveToAnotherNote } from "./placing";
-import { highlightMany, removeWords, requestRefill } from "./word-actions";
+import { toggleHighlights, removeWords, requestRefill } from "./word-actions";
 
 interface SelectionTrayProps {
   note: Note;
@@ -20,7 +20,7 @@ interface SelectionTrayProps {
 export function SelectionTray({ note, words, onActed }: SelectionTrayProps) {
   const { t } = useTranslation();
   const actions = [
-    { icon: "star", tone: "ink", label: t("words.highlight"), run: () => highlightMany(words) },
+    { icon: "star", tone: "ink", label: t("words.highlight"), run: () => toggleHighlights(words) },
     {
       icon: "move",
       tone: "ink",

@@ -12,7 +12,7 @@ import { tap } from "@/services/device/haptics";
 import { browsingChanged } from "@/store/browsing";
 
 import { CardList } from "../ui/CardList";
-import { openWord, removeWords, retry, toggleHighlight } from "./word-actions";
+import { openWord, removeWords, retryEnrichment, toggleHighlight } from "./word-actions";
 import { WordRow, wordRowHeight } from "./WordRow";
 
 interface WordListProps {
@@ -23,8 +23,8 @@ interface WordListProps {
   selection: Selection;
 }
 
-const deleteOne = (word: WordSummary) => removeWords([word]);
-const retryOne = (word: WordSummary) => retry([word]);
+const deleteWord = (word: WordSummary) => removeWords([word]);
+const retryWord = (word: WordSummary) => retryEnrichment([word]);
 
 export function WordList({ note, words, arrangement, hide, selection }: WordListProps) {
   const { t } = useTranslation();
@@ -49,12 +49,12 @@ export function WordList({ note, words, arrangement, hide, selection }: WordList
     }
   }, [addedIndex, dispatch]);
 
-  const hiddenIn = (word: WordSummary) => (`${hide} ${word.id}` === peekedId ? "off" : hide);
+  const getHideMode = (word: WordSummary) => (`${hide} ${word.id}` === peekedId ? "off" : hide);
 
   function handleRowPress(word: WordSummary) {
     if (selection.ids) {
       selection.toggle(word.id);
-    } else if (hiddenIn(word) === "off") {
+    } else if (getHideMode(word) === "off") {
       // A closure over `words` would change this handler, and re-render every row, on each write.
       openWord(word.id, list.current?.getState().data ?? []);
     } else {
@@ -62,7 +62,7 @@ export function WordList({ note, words, arrangement, hide, selection }: WordList
     }
   }
 
-  function select(word: WordSummary) {
+  function toggleSelection(word: WordSummary) {
     tap();
     selection.toggle(word.id);
   }
@@ -76,15 +76,15 @@ export function WordList({ note, words, arrangement, hide, selection }: WordList
       renderRow={(word) => (
         <WordRow
           word={word}
-          hide={hiddenIn(word)}
+          hide={getHideMode(word)}
           meaningLanguage={nativeLang}
           meaningLines={meaningLines}
           selected={selection.ids?.has(word.id)}
           onPress={handleRowPress}
-          onLongPress={select}
+          onLongPress={toggleSelection}
           onHighlight={toggleHighlight}
-          onDelete={deleteOne}
-          onRetry={retryOne}
+          onDelete={deleteWord}
+          onRetry={retryWord}
         />
       )}
     />

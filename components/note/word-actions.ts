@@ -28,7 +28,7 @@ export function toggleHighlight({ id, highlighted }: WordSummary) {
 }
 
 /** Highlights them all, or clears them when all are highlighted already. */
-export function highlightMany(words: WordSummary[]) {
+export function toggleHighlights(words: WordSummary[]) {
   const highlighted = !words.every((word) => word.highlighted);
   return writeWithUndo(
     t(highlighted ? "words.highlighted" : "words.unhighlighted", { count: words.length }),
@@ -52,7 +52,7 @@ export async function removeWords(words: WordSummary[]): Promise<boolean> {
   return Boolean(first);
 }
 
-export function retry(words: WordSummary[]) {
+export function retryEnrichment(words: WordSummary[]) {
   return writeNotebook((transaction) => retryWords(transaction, idsOf(words)));
 }
 

@@ -19,9 +19,9 @@ async function getTranslations(page: Page) {
 /** Opens the app on the Sign-in screen, past the tutorial if that shows. */
 export async function openSignIn(page: Page): Promise<void> {
   await page.goto("/");
-  const wording = await getTranslations(page);
-  const skip = page.getByRole("button", { name: wording.tutorial.skip, exact: true });
-  const address = page.getByRole("textbox", { name: wording.signIn.email });
+  const translations = await getTranslations(page);
+  const skip = page.getByRole("button", { name: translations.tutorial.skip, exact: true });
+  const address = page.getByRole("textbox", { name: translations.signIn.email });
   await expect(skip.or(address)).toBeVisible();
   if (await skip.isVisible()) {
     await skip.click();
@@ -31,10 +31,10 @@ export async function openSignIn(page: Page): Promise<void> {
 
 /** Asks for a code on the Sign-in screen, and gives the field to type it in. */
 export async function askForCode(page: Page, email: string) {
-  const wording = (await getTranslations(page)).signIn;
-  const field = page.getByRole("textbox", { name: wording.code });
-  await page.getByRole("textbox", { name: wording.email }).fill(email);
-  await page.getByRole("button", { name: wording.getCode }).click();
+  const translations = (await getTranslations(page)).signIn;
+  const field = page.getByRole("textbox", { name: translations.code });
+  await page.getByRole("textbox", { name: translations.email }).fill(email);
+  await page.getByRole("button", { name: translations.getCode }).click();
   await expect(field).toBeVisible();
   return field;
 }
