@@ -10,6 +10,8 @@ export default defineConfig({
   globalSetup: "./test/helpers/browser-setup.ts",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 20_000 },
