@@ -34,6 +34,7 @@ export default function LibraryScreen() {
   return (
     <Screen
       tab
+      avoidsKeyboard
       title={t("tabs.library")}
       subtitle={syncLine}
       actions={
