@@ -6,12 +6,15 @@ import { useWordSearch } from "./useLibrary";
 /** Filters the folders and notes of `library` by title, and queries the words of all notes. */
 export function useLibrarySearch({ folders, notes }: Library, query: string) {
   const wordSearch = useWordSearch(query);
+  const isSearching = query.trim() !== "";
+  const isMatch = (title: string) => isSearching && titleMatches(title, query);
   return {
     query,
+    isSearching,
     wordSearch,
     matches: {
-      folders: folders.filter((folder) => titleMatches(folder.name, query)),
-      notes: notes.filter((note) => titleMatches(note.title, query)),
+      folders: folders.filter((folder) => isMatch(folder.name)),
+      notes: notes.filter((note) => isMatch(note.title)),
       words: wordSearch.data ?? [],
     },
   };

@@ -48,7 +48,7 @@ export function LibraryContents({ library, query }: { library: Library; query: s
   const tabBarHeight = useTabBarHeight();
   const search = useLibrarySearch(library, query);
   const { folders, notes } = library;
-  const isSearching = query.trim() !== "";
+  const { isSearching } = search;
   const hasScanButton = notes.length > 0 && !isSearching;
 
   const searchProps = { items: search.matches, footer: <SearchStatus search={search} /> };
